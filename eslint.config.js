@@ -56,7 +56,12 @@ module.exports = [
   },
   {
     files: ['{protocol,server,mobile}/src/**'],
-    ignores: ['server/src/{main,admin}.ts'],
+    ignores: ['server/src/{admin,core/command}.ts'],
     rules: { 'no-console': 'error' },
+  },
+  {
+    // tsc checks these against the browser's types.
+    files: ['server/public/*.js'],
+    rules: { 'no-undef': 'off' },
   },
 ];

@@ -1,6 +1,6 @@
 import type { Point } from './geo';
 import { DAY, HOUR, MINUTE, SECOND } from './limits';
-import type { LiveStatus } from './schemas/liveView';
+import type { LiveStatus, LiveView } from './schemas/liveView';
 
 export const formatCoordinates = ({ lat, lng }: Point): string =>
   `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
@@ -27,7 +27,25 @@ export const formatAge = (ms: number): string => {
 
 /** Keeps a right-to-left name from reordering the sentence around it. */
 export const isolated = (name: string): string =>
-  /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/.test(name) ? `\u200E\u2068${name}\u2069` : name;
+  /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/.test(name) ? `\u200E${name}\u200E` : name;
+
+export const describeWhoIsOnIt = (answers: { name: string }[], isPast: boolean): string | null => {
+  if (answers.length === 0) return null;
+  const names = listOf(answers.map(({ name }) => isolated(name)));
+  if (isPast) return `${names} answered.`;
+  return `${names} ${answers.length === 1 ? 'is' : 'are'} on it.`;
+};
+
+export const describeHelpers = ({
+  helpersOnTheWay,
+  helpersArrived,
+}: Pick<LiveView, 'helpersOnTheWay' | 'helpersArrived'>): string | null =>
+  [
+    helpersOnTheWay > 0 && `${countOf(helpersOnTheWay, 'helper')} on the way.`,
+    helpersArrived > 0 && `${countOf(helpersArrived, 'helper')} said they are there.`,
+  ]
+    .filter(Boolean)
+    .join(' ') || null;
 
 interface StatusWording {
   label: string;

@@ -29,7 +29,17 @@ export const personSchema = z.object({
 });
 export type Person = z.infer<typeof personSchema>;
 
-export const contactSchema = personSchema.extend({ ownerId: z.string(), order: z.number() });
+export const contactInputSchema = personInputSchema.extend({
+  /** The owner's own number, which is texted only about a button that someone else carries. */
+  isOwnNumber: z.boolean().optional(),
+});
+export type ContactInput = z.infer<typeof contactInputSchema>;
+
+export const contactSchema = personSchema.extend({
+  ownerId: z.string(),
+  order: z.number(),
+  isOwnNumber: z.boolean(),
+});
 export type Contact = z.infer<typeof contactSchema>;
 
 export const contactOrderSchema = z.object({

@@ -1,0 +1,42 @@
+import { sql, type Selectable } from 'kysely';
+import type { Database } from '../core/database';
+import { found } from '../core/refusal';
+import type { IncidentsTable } from '../core/tables';
+
+/** Outside a transaction it only checks that the incident is this owner's. */
+export const lockIncident = async (
+  db: Database,
+  ownerId: string,
+  id: string,
+): Promise<Selectable<IncidentsTable>> =>
+  found(
+    await db
+      .selectFrom('incidents')
+      .selectAll()
+      .where('id', '=', id)
+      .where('ownerId', '=', ownerId)
+      .forNoKeyUpdate()
+      .executeTakeFirst(),
+    'alarm',
+  );
+
+export const incidentOfPresses = async (
+  db: Database,
+  ownerId: string,
+  keys: string[],
+): Promise<string> => {
+  const { rows } = await sql<{ incidentId: string }>`
+    select incident_id from presses
+    where owner_id = ${ownerId} and key = any(${keys}) and incident_id is not null
+    order by first_heard_at desc limit 1`.execute(db);
+  return found(rows[0], 'alarm').incidentId;
+};
+
+export const hasLaterPress = async (db: Database, id: string, keys: string[]): Promise<boolean> => {
+  const { rows } = await sql`
+    select 1 from presses
+    where incident_id = ${id} and key <> all(${keys}) and first_heard_at >= (
+      select max(first_heard_at) from presses where incident_id = ${id} and key = any(${keys}))
+    limit 1`.execute(db);
+  return rows.length > 0;
+};

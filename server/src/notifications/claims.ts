@@ -1,0 +1,66 @@
+import { SECOND } from '@earshot/protocol';
+import { sql } from 'kysely';
+import { prepared, type Database, type Sql } from '../core/database';
+import { intervalOf } from '../core/sqlPieces';
+import type { NotificationsTable } from '../core/tables';
+import { isStopped } from './textStops';
+
+export type Lane = NotificationsTable['lane'];
+
+export const LEASE = 5 * SECOND;
+
+/** One try at sending. Whatever is written about it later is fenced on `attempts`. */
+export interface Attempt {
+  id: string;
+  attempts: number;
+}
+
+export interface Claimed extends Attempt {
+  target: string;
+  body: string;
+  /** The PIN took it back, or the number replied STOP. */
+  isUnwanted: boolean;
+}
+
+const waitingIn = (lane: Lane): Sql => {
+  const isFirstInThread = sql`n.id = coalesce((
+    select min(id) from notifications where thread = n.thread and due_at is not null), n.id)`;
+  return sql`
+    from notifications n
+    where n.lane = ${sql.lit(lane)} and n.due_at is not null
+      and ${lane === 'alarm' ? sql`true` : isFirstInThread}`;
+};
+
+export const nextDeadlineIn = (lane: Lane, now: Sql): Sql => {
+  const next = sql`select n.due_at ${waitingIn(lane)} order by n.due_at limit 1`;
+  if (lane !== 'notice') return next;
+  // Alarms go before all other texts.
+  return sql`case when (${nextDeadlineIn('alarm', now)}) <= ${now} then null else (${next}) end`;
+};
+
+export const claimerFor = (
+  lane: Lane,
+): ((db: Database, params: { now: Date; most: number }) => Promise<Claimed[]>) =>
+  prepared(
+    ({ now, most }) => sql`
+      with claimed as (
+        update notifications set
+          leased = true, attempts = attempts + 1, tried_at = ${now},
+          due_at = ${now}::timestamptz + ${intervalOf(LEASE)},
+          stopped = ${lane === 'push' ? sql`false` : isStopped}
+        where id = any(array(
+          select n.id ${waitingIn(lane)} and n.due_at <= ${now}
+          order by n.due_at, n.id limit ${most} for no key update skip locked))
+        returning id, attempts, target, body, dropped or stopped as is_unwanted
+      )
+      select * from claimed order by id`,
+  );
+
+/** Without this, a slow gateway would be handed each text again every five seconds. */
+export const renewLeases = async (db: Database, held: Attempt[], now: Date): Promise<void> => {
+  const attempts = JSON.stringify(held.map(({ id, attempts: count }) => ({ id, attempts: count })));
+  await sql`
+    update notifications n set due_at = ${now}::timestamptz + ${intervalOf(LEASE)}
+    from json_to_recordset(${attempts}) as held(id bigint, attempts integer)
+    where n.id = held.id and n.attempts = held.attempts and n.leased`.execute(db);
+};
