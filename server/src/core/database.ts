@@ -41,7 +41,7 @@ export const prepared = <Params, Row>(
   return async (db, params) => {
     if (text === undefined) {
       text = build(placeholders).compile(db).sql;
-      preparedNames.set(text, `statement${preparedNames.size}`);
+      if (!preparedNames.has(text)) preparedNames.set(text, `statement${preparedNames.size}`);
     }
     const values = names.map(name => params[name]);
     return (await db.executeQuery<Row>(CompiledQuery.raw(text, values))).rows;
