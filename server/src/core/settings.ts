@@ -13,6 +13,16 @@ const wholeNumber = (most: number): z.ZodCoercedNumber => {
   return z.coerce.number(problem).int(problem).min(0, problem).max(most, problem);
 };
 
+// Kannel takes these in HTTP headers.
+const headerValue = z.string().regex(/^[ -~]+$/, 'must have no accented or non-Latin letters');
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
 export const databaseSettingsSchema = z.object({
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/earshot'),
 });
@@ -34,7 +44,13 @@ export const settingsSchema = z.object({
       'must list country codes, such as GB,IE',
     )
     .optional(),
-  TRUST_PROXY: z.string().default('loopback'),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      list => list.split(',').every(proxy => proxySchema.safeParse(proxy.trim()).success),
+      'must list addresses or ranges, such as loopback,10.0.0.0/8',
+    )
+    .default('loopback'),
   FRAME_POSTS_PER_MINUTE: wholeNumber(1e9).default(3000),
   SIGN_IN_TEXTS_PER_DAY: wholeNumber(1e9).default(1000),
   WATCHER_TEXTS_PER_DAY: wholeNumber(1e9).default(200),
@@ -44,11 +60,13 @@ export type Settings = z.infer<typeof settingsSchema>;
 export const productionSettingsSchema = settingsSchema.extend({
   ...databaseSettingsSchema.shape,
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org'),
-  MAIL_FROM: z.string(),
+  MAIL_FROM: z.string().includes('@', 'must hold an email address'),
   KANNEL_URL: address(/^https?$/, 'http://127.0.0.1:13013/cgi-bin/sendsms'),
-  KANNEL_USERNAME: z.string(),
-  KANNEL_PASSWORD: z.string(),
-  SMS_FROM: z.string(),
+  KANNEL_USERNAME: headerValue,
+  KANNEL_PASSWORD: headerValue,
+  SMS_FROM: headerValue.overwrite(from =>
+    /[a-z]/i.test(from) ? from : from.replace(/[^+\d]/g, ''),
+  ),
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(65_535).default(3000),
   METRICS_HOST: z.string().default('127.0.0.1'),
