@@ -14,10 +14,8 @@ export type PinKind = 'real' | 'duress';
 export const sealPin = ({ settings }: Context, userId: string, pinHash: string): string =>
   seal(settings, 'pin', userId, pinHash);
 
-const lockedRefusal = (until: Date, now: Date): Refusal => {
-  const minutes = Math.ceil((until.getTime() - now.getTime()) / MINUTE);
-  return new Refusal('pin_locked', `Too many wrong PINs. Try again in ${minutes} min.`);
-};
+const lockedSentence = (until: Date, now: Date): string =>
+  `Too many wrong PINs. Try again in ${Math.ceil((until.getTime() - now.getTime()) / MINUTE)} min.`;
 
 /** Says which of the two PINs it is, or refuses. */
 export const identifyPin = async (
@@ -30,7 +28,7 @@ export const identifyPin = async (
   // The refusal is returned and not thrown, so that the miss is committed.
   const verdict = await inOwnerTurn(context.db, userId, async (db, owner) => {
     if (owner.pinLockedUntil && owner.pinLockedUntil > now) {
-      return lockedRefusal(owner.pinLockedUntil, now);
+      return new Refusal('pin_locked', lockedSentence(owner.pinLockedUntil, now));
     }
     const isReal = isSameSecret(sealed, owner.pinHash);
     const isDuress = isSameSecret(sealed, owner.duressPinHash);
@@ -41,7 +39,7 @@ export const identifyPin = async (
       .set({ pinMisses: misses % MISSES_UNTIL_LOCK, pinLockedUntil })
       .where('id', '=', userId)
       .execute();
-    if (pinLockedUntil) return lockedRefusal(pinLockedUntil, now);
+    if (pinLockedUntil) return new Refusal('wrong_pin', lockedSentence(pinLockedUntil, now));
     if (misses > 0) return new Refusal('wrong_pin', 'That PIN is wrong.');
     return isReal ? 'real' : 'duress';
   });

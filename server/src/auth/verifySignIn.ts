@@ -28,11 +28,14 @@ const provenAddress = async (context: Context, proof: SignInProof): Promise<stri
 export const verifySignIn = async (context: Context, proof: SignInProof): Promise<SignedIn> => {
   const address = await provenAddress(context, proof);
   const now = context.now();
-  return context.db.transaction().execute(async db => {
+  const signedIn = await context.db.transaction().execute(async db => {
     const userId = await findOrCreateUser(db, isEmail(address) ? 'email' : 'phone', address, now);
     const phone = { userId, deviceId: proof.deviceId, name: proof.deviceName ?? 'Phone' };
     const { phoneId, token } = await signPhoneIn(db, phone, now);
     await handPlacesTo(db, { userId, phoneId }, now);
     return { token, user: await readAccount(db, { userId, phoneId }) };
   });
+  // Signing in again on a device ends its old token, and so that token's socket.
+  await context.push.accountChanged(signedIn.user.id);
+  return signedIn;
 };

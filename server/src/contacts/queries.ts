@@ -21,10 +21,10 @@ export const personColumns = (ownerId: Sql, subject: TextSubject): Sql => {
     coalesce((
       select status = 'failed' from notifications
       where owner_id = ${ownerId} and target = person.phone and status <> 'queued' and not stopped
-        -- A text of an alarm that the duress PIN hid must leave no trace on a screen.
+        -- A text sent after the duress PIN must leave no trace on a screen.
         and not exists (
           select from recipients join incidents on incidents.id = incident_id
-          where recipients.id = recipient_id and hidden_at is not null)
+          where recipients.id = recipient_id and hidden_at < notifications.created_at)
       order by notifications.id desc limit 1
     ), false) as "lastTextFailed"`;
 };

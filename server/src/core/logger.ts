@@ -11,5 +11,8 @@ const describeError = (error: unknown): object =>
       }
     : { type: typeof error };
 
+// The WebSocket plugin logs the path of a stray upgrade, and paths hold tokens.
+const serializers = { err: describeError, path: (): undefined => undefined };
+
 export const createLogger = (level: string, destination?: DestinationStream): Logger =>
-  pino({ level, serializers: { err: describeError } }, destination);
+  pino({ level, serializers }, destination);

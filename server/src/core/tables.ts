@@ -136,6 +136,8 @@ export interface RecipientsTable {
   name: string;
   phone: string;
   token: string | null;
+  /** The shared link, or the owner's own number. Neither may show which PIN was typed. */
+  onOwnersPhone: boolean;
   answeredAt: Date | null;
 }
 

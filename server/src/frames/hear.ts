@@ -57,8 +57,11 @@ export const hearFrames = async (
   for (const sighting of sightings) {
     if (!sighting) continue;
     const { buttonId, batteryPct, rssi } = sighting;
-    const at = fromPhoneClock(sighting.heardAt, sentAt, now);
-    if (plus(at, OLDEST_FRAME) <= now) continue;
+    const stamped = fromPhoneClock(sighting.heardAt, sentAt, now);
+    const seemsOld = plus(stamped, OLDEST_FRAME) <= now;
+    // Without `sentAt`, an old frame cannot be told from a wrong clock.
+    if (seemsOld && sentAt !== null) continue;
+    const at = seemsOld ? now : stamped;
     const signals = byButton.get(buttonId) ?? [];
     const isTest = isTestFrame(sighting);
     signals.push({ key: pressKey(sighting), at, isTest, batteryPct, rssi, observation: sighting });

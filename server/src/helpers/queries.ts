@@ -11,7 +11,9 @@ const selectRequests = prepared<{ helperId: string; now: Date }, HelpRequest>(
     select request.id, status, area, distance_m, i.closed_at is null as needed,
       ${isoOf('asked_at')} as asked_at, ${isoOf(sql`${now}::timestamptz`)} as server_time,
       case when i.closed_at is null and status in ('accepted', 'arrived') then json_build_object(
-        'firstName', split_part(i.who, ' ', 1), 'fix', ${newestFix}, 'floorHint', ${currentFloorHint})
+        -- An owner who gave no name goes by their phone number, which a helper must not get.
+        'firstName', case when i.who like '+%' then 'Someone' else split_part(i.who, ' ', 1) end,
+        'fix', ${newestFix}, 'floorHint', ${currentFloorHint})
       end as person
     from help_requests request join incidents i on i.id = request.incident_id
     where helper_id = ${helperId} order by request.asked_at desc`,

@@ -10,7 +10,15 @@ export const liveLink = (publicUrl: string, token: string): string =>
 
 type Facts = Pick<
   IncidentFile,
-  'who' | 'startedAt' | 'forced' | 'fix' | 'currentHint' | 'timeZone' | 'now' | 'publicUrl'
+  | 'who'
+  | 'startedAt'
+  | 'forced'
+  | 'fix'
+  | 'currentHint'
+  | 'timeZone'
+  | 'now'
+  | 'publicUrl'
+  | 'hearsReplies'
 >;
 
 const whereabouts = ({ fix }: Facts, hint: string): string => {
@@ -53,12 +61,17 @@ const wordingOf = (kind: MessageKind, facts: Facts): ((who: string, hint: string
   };
 };
 
-const ASKS_FOR_AN_ANSWER: MessageKind[] = ['alert', 'pressedAgain', 'reminder'];
+const ASKS_FOR_AN_ANSWER: MessageKind[] = ['alert', 'pressedAgain', 'reminder', 'drill'];
 
-const requestTo = ({ role }: Recipient, kind: MessageKind, { forced }: Facts): string => {
+const requestTo = (
+  { role }: Recipient,
+  kind: MessageKind,
+  { forced, hearsReplies }: Facts,
+): string => {
   if (forced && kind !== 'allClear') return ' Do not call them.';
-  if (kind === 'drill') return ' Reply OK.';
-  return role === 'contact' && ASKS_FOR_AN_ANSWER.includes(kind) ? ' Reply OK if on it.' : '';
+  if (role !== 'contact' || !ASKS_FOR_AN_ANSWER.includes(kind)) return '';
+  if (!hearsReplies) return ' Answer here:';
+  return kind === 'drill' ? ' Reply OK.' : ' Reply OK if on it.';
 };
 
 /** Each text works without its link, which comes last so that no punctuation sticks to it. */

@@ -49,10 +49,10 @@ export const closeIncident = async (
   if (pinAt) {
     file.pinAt = pinAt;
     file.forced = false;
-    await giveAllClear(db, file);
-  } else if (file.source !== 'drill') {
-    tell(file, ending === 'expired' ? 'noSignal' : 'unconfirmed', contactsTold(file));
   }
+  if (file.source === 'drill') return;
+  if (pinAt) await giveAllClear(db, file);
+  else tell(file, ending === 'expired' ? 'noSignal' : 'unconfirmed', contactsTold(file));
   tellOwner(file);
   if (file.askHelpers) file.outgoing.push(...(await standHelpersDown(db, file)));
 };

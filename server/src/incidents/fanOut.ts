@@ -2,7 +2,7 @@ import { MINUTE, metresBetween, type Point } from '@earshot/protocol';
 import { randomUUID } from 'node:crypto';
 import { newToken } from '../core/secrets';
 import { regionOfFix } from '../police/regionOfFix';
-import type { IncidentFile, Recipient } from './incidentFile';
+import type { Addressee, IncidentFile, Recipient } from './incidentFile';
 import { tell } from './tell';
 
 export const BETWEEN_FAN_OUTS = 5 * MINUTE;
@@ -14,17 +14,17 @@ export const hasMoved = (anchor: Point | null, fix: Point): boolean =>
   anchor === null || metresBetween(anchor, fix) >= MOVE_THAT_MATTERS_M;
 
 /** Police follow the incident: the owner's own region serves only while there is no fix. */
-const policeFor = (file: IncidentFile): { name: string; phone: string }[] => {
+const policeFor = (file: IncidentFile): Addressee[] => {
   if (file.source === 'drill' || file.policeNumbers.size === 0) return [];
   const region = file.fix ? regionOfFix(file.fix) : file.ownerRegion;
   const phone = region && file.policeNumbers.get(region);
-  return phone ? [{ name: 'Police', phone }] : [];
+  return phone ? [{ name: 'Police', phone, onOwnersPhone: false }] : [];
 };
 
 /** Alerts each contact and police desk that has not been alerted, once for each number. */
 const alertNewcomers = (file: IncidentFile): void => {
   const newcomers: Recipient[] = [];
-  const admit = (role: Recipient['role'], people: { name: string; phone: string }[]): void => {
+  const admit = (role: Recipient['role'], people: Addressee[]): void => {
     for (const person of people) {
       if (file.recipients.some(({ phone }) => phone === person.phone)) continue;
       const recipient = { ...person, role, id: randomUUID(), token: newToken() };

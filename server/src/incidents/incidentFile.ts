@@ -9,7 +9,9 @@ import { enqueue, type Outgoing } from '../notifications/outbox';
 import { listPoliceNumbers } from '../police/queries';
 import { currentFloorHint, newestFix } from './sqlPieces';
 
-export interface Recipient extends Pick<RecipientsTable, 'id' | 'role' | 'name' | 'phone'> {
+export type Addressee = Pick<RecipientsTable, 'name' | 'phone' | 'onOwnersPhone'>;
+
+export interface Recipient extends Addressee, Pick<RecipientsTable, 'id' | 'role'> {
   token: string;
 }
 
@@ -18,7 +20,7 @@ interface StoredFile extends Selectable<IncidentsTable> {
   ownerRegion: string | null;
   fix: TrailFix | null;
   currentHint: string | null;
-  contacts: { name: string; phone: string }[];
+  contacts: Addressee[];
   /** The account behind each number that has the app. */
   appUsers: Record<string, string>;
   recipients: Recipient[];
@@ -28,6 +30,8 @@ interface StoredFile extends Selectable<IncidentsTable> {
 export interface IncidentFile extends StoredFile {
   now: Date;
   publicUrl: string;
+  /** The gateway forwards replies, so a text may ask for one. */
+  hearsReplies: boolean;
   policeNumbers: Map<string, string>;
   newRecipients: Recipient[];
   outgoing: Outgoing[];
@@ -39,14 +43,14 @@ const selectFiles = prepared<{ ids: string[] }, StoredFile>(
     select i.*, u.time_zone, u.region_code as owner_region,
       ${newestFix} as fix, ${currentFloorHint} as current_hint,
       ${jsonRows(sql`
-        select name, phone from contacts
+        select name, phone, is_own_number as "onOwnersPhone" from contacts
         -- A text that rings in the wearer's own pocket could give them away.
         where owner_id = u.id and not (is_own_number and i.about_owner and i.source <> 'drill')
         order by position`)} as contacts,
       (select coalesce(json_object_agg(phone, user_id), '{}') from app_links
         where owner_id = u.id and user_id is not null) as app_users,
       ${jsonRows(sql`
-        select id, role, name, phone, token from recipients
+        select id, role, name, phone, token, on_owners_phone as "onOwnersPhone" from recipients
         where incident_id = i.id and role <> 'shared'`)} as recipients
     from incidents i join users u on u.id = i.owner_id
     where i.id = any(${ids}) order by i.seq`,
@@ -62,6 +66,7 @@ export const loadFiles = async (
   const shared = {
     now: context.now(),
     publicUrl: context.settings.PUBLIC_URL,
+    hearsReplies: context.settings.SMS_REPLY_SECRET !== undefined,
     policeNumbers: new Map(police.map(({ regionCode, smsNumber }) => [regionCode, smsNumber])),
   };
   const files = await selectFiles(db, { ids });
@@ -90,9 +95,9 @@ const updateFiles = prepared<{ ids: string[]; files: string; recipients: string 
   const columns = Object.entries(CHANGEABLE);
   return sql`
     with added as (
-      insert into recipients (incident_id, id, role, name, phone, token)
-      select * from json_to_recordset(${p.recipients})
-        as recipient("incidentId" uuid, id uuid, role text, name text, phone text, token text)
+      insert into recipients (incident_id, id, role, name, phone, token, on_owners_phone)
+      select * from json_to_recordset(${p.recipients}) as recipient("incidentId" uuid, id uuid,
+        role text, name text, phone text, token text, "onOwnersPhone" boolean)
     )
     update incidents
     set ${sql.join(columns.map(([name]) => sql`${sql.ref(name)} = ${sql.raw(`file."${name}"`)}`))}

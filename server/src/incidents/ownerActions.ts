@@ -4,9 +4,9 @@ import { inOwnerTurn, refuseDuringAlarm } from '../account/ownerTurn';
 import { requireRealPin } from '../account/pin';
 import { spendOrRefuse } from '../core/allowances';
 import type { Context } from '../core/context';
-import { Refusal, found } from '../core/refusal';
+import { Refusal, found, tryLater } from '../core/refusal';
 import { newToken } from '../core/secrets';
-import { plus } from '../core/time';
+import { isDue, plus } from '../core/time';
 import { liveLink } from './alarmTexts';
 import { activate } from './deadlines';
 import { loadFiles, saveFiles } from './incidentFile';
@@ -64,6 +64,7 @@ export const shareLiveLink = async (
       name: '',
       phone: '',
       token: newToken(),
+      onOwnersPhone: true,
     })
     .onConflict(conflict =>
       conflict.columns(['incidentId', 'phone']).doUpdateSet({ role: 'shared' }),
@@ -80,10 +81,13 @@ export const deleteIncident = async (
   id: string,
   pinHash: string,
 ): Promise<void> => {
-  const { closedAt } = await lockIncident(context.db, ownerId, id);
-  if (!closedAt || plus(closedAt, DURATIONS.linkAfterClose) > context.now()) {
+  const { closedAt, hiddenAt } = await lockIncident(context.db, ownerId, id);
+  const isLongAgo = (time: Date | null): boolean =>
+    isDue(time && plus(time, DURATIONS.linkAfterClose), context.now());
+  if (!isLongAgo(hiddenAt ?? closedAt)) {
     throw new Refusal('conflict', 'An alarm can be deleted 24 hours after it ended.');
   }
   await requireRealPin(context, ownerId, pinHash);
+  if (!isLongAgo(closedAt)) throw tryLater();
   await context.db.deleteFrom('incidents').where('id', '=', id).execute();
 };

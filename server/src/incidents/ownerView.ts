@@ -1,9 +1,16 @@
-import { LIMITS, SECOND, type Incident, type IncidentSummary } from '@earshot/protocol';
+import {
+  LIMITS,
+  SECOND,
+  type Delivery,
+  type Incident,
+  type IncidentSummary,
+} from '@earshot/protocol';
 import { sql } from 'kysely';
 import type { Context } from '../core/context';
 import { prepared, type Sql } from '../core/database';
 import { found } from '../core/refusal';
 import { intervalOf, isoOf, jsonRows } from '../core/sqlPieces';
+import { plus } from '../core/time';
 import { currentFloorHint, helperCounts, trail } from './sqlPieces';
 
 const PUSH_FAILS_UNACKNOWLEDGED_AFTER = 10 * SECOND;
@@ -54,13 +61,15 @@ const deliveries = (now: Sql): Sql =>
       order by n.id desc limit ${sql.lit(MOST_DELIVERIES)}
     ) newest order by newest.id`);
 
-const shownFixes = trail(sql`
-  received_at <= i.until and (i.closed_at is null or i.activated_at is not null)
-  and received_at >= case when i.cover_for_id is null then '-infinity' else i.started_at end`);
+const shownFixes = trail(
+  sql`received_at <= i.until and (i.closed_at is null or i.activated_at is not null)`,
+);
 
-const selectIncident = prepared<{ ownerId: string; id: string; now: Date }, Incident>(
+type Row = Incident & { isCover: boolean };
+
+const selectIncident = prepared<{ ownerId: string; id: string; now: Date }, Row>(
   ({ ownerId, id, now }) => sql`
-    select ${summaryColumns(now)}, ${helperCounts},
+    select ${summaryColumns(now)}, ${helperCounts}, i.cover_for_id is not null as is_cover,
       ${shownFixes} as fixes, ${currentFloorHint} as floor_hint, ${deliveries(now)} as notifications,
       ${jsonRows(sql`
         select last_lat as lat, last_lng as lng from help_requests
@@ -68,18 +77,34 @@ const selectIncident = prepared<{ ownerId: string; id: string; now: Date }, Inci
     from ${incidentsAsShown} where i.id = ${id} and i.owner_id = ${ownerId}`,
 );
 
+/** A cover sends no all-clear, and without one on the screen it would give itself away. */
+const pretendedAllClears = (incident: Row, now: Date): Delivery[] => {
+  const { isCover, closedAt: createdAt, closedWithPin, notifications: alerts } = incident;
+  if (!isCover || !createdAt || !closedWithPin) return [];
+  const seemsSent = plus(new Date(createdAt), SECOND) <= now;
+  return alerts.map(alert => ({
+    ...alert,
+    ...(!seemsSent && { status: 'queued', attempts: 0 }),
+    id: `${alert.id}000`,
+    kind: 'allClear',
+    createdAt,
+  }));
+};
+
 export const readIncident = async (
   context: Context,
   ownerId: string,
   id: string,
 ): Promise<Incident> => {
-  const [row] = await selectIncident(context.db, { ownerId, id, now: context.now() });
+  const now = context.now();
+  const [row] = await selectIncident(context.db, { ownerId, id, now });
   const incident = found(row, 'alarm');
   const policeNotified = incident.notifications.some(
     ({ role, kind, status }) =>
       role === 'police' && kind !== 'allClear' && (status === 'sent' || status === 'delivered'),
   );
-  return { ...incident, policeNotified };
+  const notifications = [...incident.notifications, ...pretendedAllClears(incident, now)];
+  return { ...incident, notifications, policeNotified };
 };
 
 interface PageQuery {

@@ -1,7 +1,9 @@
+import { DURATIONS } from '@earshot/protocol';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../core/database';
 import { found } from '../core/refusal';
 import type { IncidentsTable } from '../core/tables';
+import { plus } from '../core/time';
 
 /** Outside a transaction it only checks that the incident is this owner's. */
 export const lockIncident = async (
@@ -32,11 +34,22 @@ export const incidentOfPresses = async (
   return found(rows[0], 'alarm').incidentId;
 };
 
-export const hasLaterPress = async (db: Database, id: string, keys: string[]): Promise<boolean> => {
+export interface TypedPin {
+  at: Date;
+  presses: string[];
+}
+
+/** Counters recur, so a press long after the PIN is a later one even if the PIN names it. */
+export const hasLaterPress = async (
+  db: Database,
+  id: string,
+  { at, presses: keys }: TypedPin,
+): Promise<boolean> => {
   const { rows } = await sql`
     select 1 from presses
-    where incident_id = ${id} and key <> all(${keys}) and first_heard_at >= (
-      select max(first_heard_at) from presses where incident_id = ${id} and key = any(${keys}))
+    where incident_id = ${id} and (first_heard_at > ${plus(at, DURATIONS.press)}
+      or key <> all(${keys}) and first_heard_at >= (
+        select max(first_heard_at) from presses where incident_id = ${id} and key = any(${keys})))
     limit 1`.execute(db);
   return rows.length > 0;
 };

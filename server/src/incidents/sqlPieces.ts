@@ -5,13 +5,16 @@ import { intervalOf, isoOf, jsonRow, jsonRows } from '../core/sqlPieces';
 
 // Pieces for queries that call the incident `i` and its owner `u`.
 
-export const ownerName = sql<string>`coalesce(nullif(u.display_name, ''), u.phone, 'An Earshot user')`;
+export const ownerName = sql<string>`coalesce(nullif(u.display_name, ''), u.phone, 'Someone')`;
 
 const fixColumns = sql`lat, lng, accuracy_m as "accuracyM", floor_hint as "floorHint",
   ${isoOf('received_at')} as "receivedAt"`;
 
+// A cover shows the fixes of the incident behind it, but only those of its own time.
 const newestFirst = (only: Sql): Sql => sql`
   from fixes where incident_id = coalesce(i.cover_for_id, i.id) and ${only}
+    and received_at between case when i.cover_for_id is null then '-infinity' else i.started_at end
+    and coalesce(case when i.cover_for_id is not null then i.closed_at end, 'infinity')
   order by received_at desc, seq desc`;
 
 export const newestFix = jsonRow(sql`select ${fixColumns} ${newestFirst(sql`true`)} limit 1`);

@@ -7,7 +7,7 @@ import { fromPhoneClock } from '../core/time';
 import { closeIncident } from './closing';
 import { hideIncident } from './duress';
 import { loadFiles, saveFiles } from './incidentFile';
-import { hasLaterPress, incidentOfPresses, lockIncident } from './queries';
+import { hasLaterPress, incidentOfPresses, lockIncident, type TypedPin } from './queries';
 
 interface CloseRequest {
   ownerId: string;
@@ -15,7 +15,7 @@ interface CloseRequest {
   ending: 'cancelled' | 'resolved';
   pinHash?: string;
   /** For a PIN that was typed before it could be sent. */
-  typed?: { at: Date; presses: string[] };
+  typed?: TypedPin;
 }
 
 export const closeAsOwner = async (context: Context, request: CloseRequest): Promise<void> => {
@@ -34,7 +34,7 @@ export const closeAsOwner = async (context: Context, request: CloseRequest): Pro
     if (ending === 'resolved' && file.state === 'pending') {
       throw new Refusal('conflict', 'Nobody has been told yet. Cancel with your PIN.');
     }
-    if (typed && (await hasLaterPress(db, id, typed.presses))) {
+    if (typed && (await hasLaterPress(db, id, typed))) {
       throw new Refusal('pressed_again', 'It was pressed again after the PIN, so the alarm is on.');
     }
 

@@ -12,6 +12,7 @@ export const tell = (file: IncidentFile, kind: MessageKind, recipients: Recipien
   const { id: incidentId, ownerId, who, paced } = file;
   const textFor = alarmTextFor(kind, file);
   for (const recipient of recipients) {
+    if (recipient.onOwnersPhone && file.pinAt) continue;
     const about = { kind, recipientId: recipient.id };
     file.outgoing.push({
       ...about,

@@ -152,8 +152,8 @@ export const sendDeadLinkPage = (reply: FastifyReply): FastifyReply =>
     main: html`<section class="card">
       <h1>This link does not work</h1>
       <p>
-        A link stops working 24 hours after its alarm ends. If the text is new, check that you have
-        the whole link.
+        A link stops working 24 hours after its alarm ends, and sooner if it was shared from the
+        app. If the text is new, check that you have the whole link.
       </p>
       <p>If someone may be in danger, call the police.</p>
     </section>`,

@@ -26,6 +26,7 @@ const selectWatches = (now: Sql, which: Sql, shownFor = DURATIONS.linkAfterClose
       where incident_id = i.id and answered_at is not null order by answered_at`)} as answers
   from recipients r join incidents i on i.id = r.incident_id join users u on u.id = i.owner_id
   where ${which} and coalesce(i.closed_at + ${intervalOf(shownFor)} > ${now}, true)
+    and not (r.on_owners_phone and i.pin_at is not null)
   order by i.seq desc`;
 
 const toWatch = (row: Row, serverTime: string): Watch => {

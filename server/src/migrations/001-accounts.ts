@@ -84,6 +84,7 @@ create table app_links (
   unique (owner_id, phone)
 );
 create index on app_links (user_id);
+create index on app_links (code_expires_at) where code_expires_at is not null;
 
 create table police_numbers (
   region_code text primary key,

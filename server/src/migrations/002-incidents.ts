@@ -85,6 +85,7 @@ create table recipients (
   name text not null,
   phone text not null,
   token text unique,
+  on_owners_phone boolean not null,
   answered_at timestamptz,
   unique (incident_id, phone)
 );

@@ -18,9 +18,13 @@ export interface Attempt {
 export interface Claimed extends Attempt {
   target: string;
   body: string;
-  /** The PIN took it back, or the number replied STOP. */
+  /** It is out of date, or the number replied STOP. */
   isUnwanted: boolean;
 }
+
+/** Statements that change several messages lock them in one order, or they could deadlock. */
+export const lockedInOrder = (which: Sql): Sql =>
+  sql`any(array(select id from notifications where ${which} order by id for no key update))`;
 
 const waitingIn = (lane: Lane): Sql => {
   const isFirstInThread = sql`n.id = coalesce((
@@ -38,6 +42,16 @@ export const nextDeadlineIn = (lane: Lane, now: Sql): Sql => {
   return sql`case when (${nextDeadlineIn('alarm', now)}) <= ${now} then null else (${next}) end`;
 };
 
+// An all-clear that was held up must not reach someone after the same person's next alarm has.
+const isOvertaken = sql`kind = 'allClear' and (
+  select who from recipients r join incidents i on i.id = r.incident_id
+  where r.id = notifications.recipient_id
+) in (
+  select who from notifications later
+    join recipients r on r.id = later.recipient_id join incidents i on i.id = r.incident_id
+  where later.owner_id = notifications.owner_id and later.target = notifications.target
+    and later.id > notifications.id and later.lane = 'alarm' and later.attempts > 0)`;
+
 export const claimerFor = (
   lane: Lane,
 ): ((db: Database, params: { now: Date; most: number }) => Promise<Claimed[]>) =>
@@ -47,6 +61,7 @@ export const claimerFor = (
         update notifications set
           leased = true, attempts = attempts + 1, tried_at = ${now},
           due_at = ${now}::timestamptz + ${intervalOf(LEASE)},
+          dropped = dropped or ${lane === 'notice' ? sql`(${isOvertaken}) is true` : sql`false`},
           stopped = ${lane === 'push' ? sql`false` : isStopped}
         where id = any(array(
           select n.id ${waitingIn(lane)} and n.due_at <= ${now}
@@ -62,5 +77,6 @@ export const renewLeases = async (db: Database, held: Attempt[], now: Date): Pro
   await sql`
     update notifications n set due_at = ${now}::timestamptz + ${intervalOf(LEASE)}
     from json_to_recordset(${attempts}) as held(id bigint, attempts integer)
-    where n.id = held.id and n.attempts = held.attempts and n.leased`.execute(db);
+    where n.id = ${lockedInOrder(sql`id = any(${held.map(({ id }) => id)})`)}
+      and n.id = held.id and n.attempts = held.attempts and n.leased`.execute(db);
 };

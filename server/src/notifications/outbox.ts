@@ -1,21 +1,23 @@
-import { DAY, MINUTE, type PushContent } from '@earshot/protocol';
+import { DAY, HOUR, MINUTE, type PushContent } from '@earshot/protocol';
 import { sql } from 'kysely';
 import { prepared, type Database, type Sql } from '../core/database';
 import { intervalOf } from '../core/sqlPieces';
 import type { NotificationsTable } from '../core/tables';
+import { lockedInOrder } from './claims';
 
 export interface Outgoing extends Pick<
   NotificationsTable,
   'kind' | 'lane' | 'thread' | 'target' | 'body'
 > {
   ownerId: string;
-  /** Such a message belongs to its incident's history. Any other is erased after a week. */
+  /** Such a message belongs to its incident's history. Any other is erased within a week. */
   recipientId?: string;
   /** Spaces it out from the owner's other paced texts to the same number. */
   paced?: boolean;
 }
 
 const KEPT_FOR = 7 * DAY;
+const PROBE_KEPT_FOR = HOUR;
 const BETWEEN_PACED_TEXTS = 15 * MINUTE;
 
 export const pushTo = (userId: string, ownerId: string, content: PushContent): Outgoing => ({
@@ -51,7 +53,8 @@ const insertMessages = prepared<{ messages: string; now: Date }, never>(({ messa
       created_at, due_at, paced_at, erase_at)
     select "ownerId", "recipientId", kind, lane, thread, target, body,
       ${now}, coalesce(paced_at, ${now}), paced_at,
-      case when "recipientId" is null then ${now} + ${intervalOf(KEPT_FOR)} end
+      case when kind = 'probe' then ${now} + ${intervalOf(PROBE_KEPT_FOR)}
+        when "recipientId" is null then ${now} + ${intervalOf(KEPT_FOR)} end
     from message order by place`;
 });
 
@@ -72,7 +75,7 @@ export const dropUnsent = async (
   db: Database,
   recipientIds: string[],
 ): Promise<{ texted: Set<string | null>; pushed: Set<string | null> }> => {
-  const theirs = sql<boolean>`recipient_id = any(${recipientIds})`;
+  const theirs = sql<boolean>`id = ${lockedInOrder(sql`recipient_id = any(${recipientIds})`)}`;
   await db.deleteFrom('notifications').where(theirs).where('attempts', '=', 0).execute();
   const tried = await db
     .updateTable('notifications')

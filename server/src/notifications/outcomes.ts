@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { prepared, type Database } from '../core/database';
 import { intervalOf } from '../core/sqlPieces';
 import type { SmsOutcome } from '../sms/smsSender';
-import type { Attempt } from './claims';
+import { lockedInOrder, type Attempt } from './claims';
 
 /** What the gateway answered, or what a receipt said later. */
 export interface Outcome extends Attempt {
@@ -29,7 +29,8 @@ const applyOutcomes = prepared<{ ids: string[]; outcomes: string; now: Date }, {
             when told.outcome = 'failed' and ${retryAt} is not null then n.status
             else told.outcome end
         from json_to_recordset(${outcomes}) as told(id bigint, attempts integer, outcome text)
-        where n.id = any(${ids}) and n.id = told.id and n.status <> 'delivered' and (
+        where n.id = ${lockedInOrder(sql`id = any(${ids})`)} and n.id = told.id
+          and n.status <> 'delivered' and (
           told.outcome = 'delivered'
           or (n.attempts = told.attempts and n.status <> 'failed' and (n.leased or n.due_at is null)))
         returning n.id, n.lane, n.due_at

@@ -1,6 +1,6 @@
-import type { Point } from '@earshot/protocol';
-import { iso1A2Code } from '@rapideditor/country-coder';
+import { isRegionCode, type Point } from '@earshot/protocol';
+import { iso1A2Codes } from '@rapideditor/country-coder';
 
-/** By territory, since Puerto Rico's police are not those of the United States. Null at sea. */
+/** The smallest region with phone numbers of its own: Puerto Rico is PR, and Ceuta is ES. */
 export const regionOfFix = ({ lat, lng }: Point): string | null =>
-  iso1A2Code([lng, lat], { level: 'territory' });
+  iso1A2Codes([lng, lat]).find(isRegionCode) ?? null;

@@ -98,6 +98,8 @@ export const pushRoutes = async (api: Api, context: Context, hooks: PushHooks): 
   await api.register(websocket, {
     options: { maxPayload: MOST_MESSAGE_BYTES },
     errorHandler: (_, socket) => socket.terminate(),
+    // Waiting for the goodbye of a phone that has lost its signal would hold up a shutdown.
+    preClose: async () => api.websocketServer.clients.forEach(socket => socket.terminate()),
   });
   // Public, because the token comes as the first message and so stays out of every URL.
   api.get('/push', { websocket: true, config: { isPublic: true } }, (socket, request) => {

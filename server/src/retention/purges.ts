@@ -42,6 +42,14 @@ const eraseTrails = (isDue: Sql): Sql => sql`
   )
   delete from fixes where incident_id = any(array(table due))`;
 
+/** Inviting a linked number again must not end its link. */
+const expireInvitations = (isDue: Sql): Sql => sql`
+  with kept as (
+    update app_links set code_hash = null, code_expires_at = null
+    where user_id is not null and ${isDue}
+  )
+  delete from app_links where user_id is null and ${isDue}`;
+
 const PURGES: Purge[] = [
   { table: 'incidents', column: 'scrub_at', statement: scrubIncidents },
   { table: 'incidents', column: 'erase_trail_at', statement: eraseTrails },
@@ -49,6 +57,7 @@ const PURGES: Purge[] = [
   { table: 'notifications', column: 'erase_at' },
   { table: 'sign_in_codes', column: 'expires_at' },
   { table: 'allowances', column: 'resets_at' },
+  { table: 'app_links', column: 'code_expires_at', statement: expireInvitations },
   { table: 'place_shares', column: 'expires_at' },
   { table: 'phones', column: 'last_used_at', after: SIGN_IN_LASTS },
 ];
