@@ -7,6 +7,26 @@ interface Libraries {
   WebSocket: typeof WebSocket;
 }
 
+export const openSocketWith =
+  (WebSocket: Libraries['WebSocket']): Network['openSocket'] =>
+  (url, listener) => {
+    const socket = new WebSocket(url);
+    let isWanted = true;
+    // Android ignores a close while connecting, and opens the socket all the same.
+    socket.onopen = () => (isWanted ? listener.onOpen() : socket.close());
+    socket.onmessage = ({ data }) => isWanted && listener.onMessage(String(data));
+    socket.onclose = ({ code }) => listener.onClose(code);
+    return {
+      send(text) {
+        if (socket.readyState === WebSocket.OPEN) socket.send(text);
+      },
+      close() {
+        isWanted = false;
+        socket.close();
+      },
+    };
+  };
+
 export const createNetwork = (
   { netInfo, fetch, WebSocket }: Libraries,
   { serverUrl }: Pick<Device, 'serverUrl'>,
@@ -16,23 +36,7 @@ export const createNetwork = (
 
   return {
     fetch,
-    openSocket(url, listener) {
-      const socket = new WebSocket(url);
-      let isWanted = true;
-      // Android ignores a close while connecting, and opens the socket all the same.
-      socket.onopen = () => (isWanted ? listener.onOpen() : socket.close());
-      socket.onmessage = ({ data }) => isWanted && listener.onMessage(String(data));
-      socket.onclose = ({ code }) => listener.onClose(code);
-      return {
-        send(text) {
-          if (socket.readyState === WebSocket.OPEN) socket.send(text);
-        },
-        close() {
-          isWanted = false;
-          socket.close();
-        },
-      };
-    },
+    openSocket: openSocketWith(WebSocket),
     // Either is null until it is known, and the unknown is worth a try.
     onConnectionChange: listener =>
       netInfo.addEventListener(({ isConnected, isInternetReachable }) =>

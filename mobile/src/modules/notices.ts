@@ -12,6 +12,7 @@ const ALARM_VIBRATION = [100, 600, 200, 600, 200, 600];
 const IOS_TONES: Record<Notice['tone'], Notifee.NotificationIOS> = {
   urgent: { interruptionLevel: 'timeSensitive', sound: 'default' },
   discreet: { interruptionLevel: 'timeSensitive', sound: SILENT_SOUND },
+  nudge: { interruptionLevel: 'timeSensitive', sound: SILENT_SOUND },
   ordinary: { interruptionLevel: 'active', sound: 'default' },
 };
 
@@ -30,27 +31,30 @@ export const createNotices = (
 ): Notices => {
   const { default: notifee, AndroidImportance, AndroidStyle, EventType } = notifications;
   const alarm = { importance: AndroidImportance.HIGH, vibrationPattern: ALARM_VIBRATION };
-  const channels: Record<Notice['tone'], Omit<Notifee.AndroidChannel, 'id'>> = {
+  const channels: Record<Notice['tone'], Omit<Notifee.AndroidChannel, 'id' | 'lights'>> = {
     urgent: { ...alarm, name: 'Someone needs help', sound: 'default' },
     discreet: { ...alarm, name: 'Your own alarm (silent)' },
+    nudge: { ...alarm, name: 'Answers and warnings (silent)', vibrationPattern: [100, 400] },
     ordinary: { name: 'Safe places and updates', sound: 'default' },
   };
 
   // On Android, notifee reads every text as HTML.
-  const forAndroid = async ({ title, body, tone }: Notice): Promise<Notifee.Notification> => ({
-    title: toHtml(title),
-    body: toHtml(body),
-    android: {
-      channelId: await notifee.createChannel({ id: tone, ...channels[tone] }),
-      // Android 7 has no channels, and takes these from the notice.
-      ...(tone !== 'ordinary' && alarm),
-      ...(tone !== 'discreet' && { sound: 'default' }),
-      ...(body && { style: { type: AndroidStyle.BIGTEXT, text: toHtml(body) } }),
-      smallIcon: NOTICE_ICON,
-      showTimestamp: true,
-      pressAction: { id: 'default' },
-    },
-  });
+  const forAndroid = async ({ title, body, tone }: Notice): Promise<Notifee.Notification> => {
+    const { name, ...loudness } = channels[tone];
+    return {
+      title: toHtml(title),
+      body: toHtml(body),
+      android: {
+        channelId: await notifee.createChannel({ id: tone, name, ...loudness }),
+        // Android 7 has no channels, and takes this from the notice.
+        ...loudness,
+        ...(body && { style: { type: AndroidStyle.BIGTEXT, text: toHtml(body) } }),
+        smallIcon: NOTICE_ICON,
+        showTimestamp: true,
+        pressAction: { id: 'default' },
+      },
+    };
+  };
 
   const taps = createMailbox<string>();
   const tapped = new Set<string>();

@@ -116,8 +116,8 @@ export interface Notice {
   /** Plain text, which may hold what users typed. */
   title: string;
   body: string;
-  /** `discreet` is as prominent as `urgent`, but vibrates without a sound. */
-  tone: 'urgent' | 'discreet' | 'ordinary';
+  /** `discreet` is as prominent as `urgent`, but vibrates without a sound. `nudge` is one buzz. */
+  tone: 'urgent' | 'discreet' | 'nudge' | 'ordinary';
   /** Handed back on a tap. */
   target: string;
 }

@@ -1,0 +1,34 @@
+import type { Stop } from '@earshot/protocol';
+
+interface Source {
+  subscribe(listener: () => void): unknown;
+}
+
+/** Keeps `start` running while `wanted` is truthy, and starts it afresh when that value changes. */
+export const runWhile = <Key extends string | boolean>(
+  sources: Source[],
+  wanted: () => Key | false | null | undefined,
+  start: (key: Key) => Stop,
+): void => {
+  let running: Key | false = false;
+  let stop: Stop | undefined;
+  let isSwitching = false;
+
+  // Starting and stopping may change a source, which calls this again.
+  const review = (): void => {
+    if (isSwitching) return;
+    isSwitching = true;
+    try {
+      while ((wanted() || false) !== running) {
+        running = wanted() || false;
+        stop?.();
+        stop = running ? start(running) : undefined;
+      }
+    } finally {
+      isSwitching = false;
+    }
+  };
+
+  for (const source of sources) source.subscribe(review);
+  review();
+};
