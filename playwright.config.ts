@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './dev/browser/chromium';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: chromiumOptions(),
+    actionTimeout: 20_000,
+    viewport: { width: 1440, height: 900 },
+    timezoneId: 'Europe/London',
+    screenshot: 'only-on-failure',
+  },
+});
