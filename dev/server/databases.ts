@@ -32,6 +32,8 @@ export const createDatabaseIfMissing = async (url: string): Promise<void> => {
 
 export interface ThrowAwayDatabase {
   url: string;
+  cutConnections(): Promise<void>;
+  allowConnections(isAllowed: boolean): Promise<void>;
   drop(): Promise<void>;
 }
 
@@ -43,6 +45,13 @@ export const createThrowAwayDatabase = async (): Promise<ThrowAwayDatabase> => {
   await runAt(home, sql`create database ${sql.id(name)}`);
   return {
     url: withName(home, name),
-    drop: () => runAt(home, sql`drop database ${sql.id(name)} with (force)`),
+    cutConnections: () =>
+      runAt(
+        home,
+        sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = ${name} and usename = user`,
+      ),
+    allowConnections: isAllowed =>
+      runAt(home, sql`alter database ${sql.id(name)} allow_connections ${sql.lit(isAllowed)}`),
+    drop: () => runAt(home, sql`drop database if exists ${sql.id(name)} with (force)`),
   };
 };

@@ -59,12 +59,13 @@ runCommand(async () => {
     options: { source: { type: 'string' } },
     strict: false,
   });
-  const command = COMMANDS[positionals.slice(0, 2).join(' ').toLowerCase()];
+  const [subject, verb, ...words] = positionals;
+  const command = COMMANDS[`${subject} ${verb}`.toLowerCase()];
   if (!command) throw new SetupError(USAGE);
   const { DATABASE_URL } = readSettings(databaseSettingsSchema, process.env);
   await migrateAt(DATABASE_URL);
   const db = connectDatabase(DATABASE_URL);
   const source = typeof values.source === 'string' ? values.source.trim() : '';
-  console.log(await command(db, positionals.slice(2), source));
+  console.log(await command(db, words, source));
   await db.destroy();
 });

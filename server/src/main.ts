@@ -14,9 +14,9 @@ import { createKannelSender } from './sms/kannelSender';
 const LOOP_CONNECTIONS = 6;
 
 /** On a port of its own, so that no proxy rule stands between the metrics and the public. */
-const serveMetrics = async (registry: Registry, host: string, port: number): Promise<void> => {
+const serveMetrics = (registry: Registry, host: string, port: number): Promise<string> => {
   collectDefaultMetrics({ register: registry });
-  await fastify()
+  return fastify()
     .get('/metrics', async (_, reply) =>
       reply.type(registry.contentType).send(await registry.metrics()),
     )
@@ -39,7 +39,9 @@ runCommand(async () => {
   );
 
   if (settings.METRICS_PORT !== undefined) {
-    await serveMetrics(context.metrics.registry, settings.METRICS_HOST, settings.METRICS_PORT);
+    const { registry } = context.metrics;
+    const address = await serveMetrics(registry, settings.METRICS_HOST, settings.METRICS_PORT);
+    log.info(`Metrics listening at ${address}`);
   }
   await api.listen({ host: settings.HOST, port: settings.PORT });
   loop.start();

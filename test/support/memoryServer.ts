@@ -16,10 +16,18 @@ export const TEST_SETTINGS = {
   SMS_REPLY_SECRET: 'replies-in-tests-only',
 };
 
-/** The real routes and rules on a fake clock, with their rows in temporary tables. */
-export const startMemoryServer = async (settings: Record<string, string> = {}) => {
+/**
+ * The real routes and rules on a fake clock, with their rows in temporary tables. Races need more
+ * than that one connection, and give the address of a throw-away database.
+ */
+export const startMemoryServer = async (
+  settings: Record<string, string> = {},
+  databaseUrl?: string,
+) => {
   const clock = createFakeClock();
-  const db = connectDatabase(localDatabaseUrl(), { max: 1, options: '-c search_path=pg_temp' });
+  const db = databaseUrl
+    ? connectDatabase(databaseUrl)
+    : connectDatabase(localDatabaseUrl(), { max: 1, options: '-c search_path=pg_temp' });
   // The migrator looks for its table in every schema, other tests' included.
   await migrate(db, `migrations_${randomUUID().slice(0, 8)}`);
 

@@ -68,8 +68,8 @@ const withReaders = (server: MemoryServer) => {
 };
 
 /** An in-memory server that lasts for this test. */
-export const startServer = async (settings?: Record<string, string>) => {
-  const server = withReaders(await startMemoryServer(settings));
+export const startServer = async (settings?: Record<string, string>, databaseUrl?: string) => {
+  const server = withReaders(await startMemoryServer(settings, databaseUrl));
   afterThisTest(async () => {
     await server.stop();
     expect(server.takeErrors()).toEqual([]);
