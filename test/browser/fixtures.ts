@@ -11,6 +11,7 @@ export const test = base.extend<{ sim: SimulatorDriver }>({
     page.context().on('weberror', crash => crashes.push(crash.error().stack));
     await run(sim);
     const duringTheTest = [...crashes];
+    await page.context().setOffline(true);
     await sim.stop();
     await database.drop();
     expect(duringTheTest).toEqual([]);

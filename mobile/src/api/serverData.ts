@@ -1,4 +1,4 @@
-import { SECOND, type Stop } from '@earshot/protocol';
+import type { Stop } from '@earshot/protocol';
 import { QueryClient } from '@tanstack/react-query';
 import type { Stores } from '../stores';
 import type { Device } from '../types/device.types';
@@ -37,17 +37,23 @@ export const createServerData = (
     },
   });
 
-  const noteServerTime = <Data>(data: Data): Data => {
+  // The server stamped its time between our asking and its answer. The offset moves no further
+  // than that proves, so a slow answer does not make a countdown jump.
+  const fetchAndSetClock = async <Data>(resource: Resource<Data>): Promise<Data> => {
+    const askedAt = clock.now();
+    const data = await client.request(resource);
     const [stamped] = [data].flat() as { serverTime?: string }[];
-    const clockOffset = Date.parse(stamped?.serverTime ?? '') - clock.now();
-    const drift = Math.abs(clockOffset - status.getState().clockOffset);
-    if (drift > 2 * SECOND) status.setState({ clockOffset });
+    if (!stamped?.serverTime) return data;
+    const serverTime = Date.parse(stamped.serverTime);
+    status.setState(({ clockOffset }) => ({
+      clockOffset: Math.min(Math.max(clockOffset, serverTime - clock.now()), serverTime - askedAt),
+    }));
     return data;
   };
 
   const queryFor: ServerData['queryFor'] = resource => ({
     queryKey: [resource.path],
-    queryFn: () => client.request(resource).then(noteServerTime),
+    queryFn: () => fetchAndSetClock(resource),
     meta: { isLive: resource.isLive },
   });
 

@@ -37,10 +37,14 @@ export const keepAccountInSync = (base: PhoneBase): void => {
     () => status.getState().token,
     () => {
       sync();
+      let wasOnline = true;
       const stops = [
         repeatEvery(device.clock, REFRESH_EVERY, sync),
         device.background.onVisibilityChange(isVisible => isVisible && sync()),
-        device.network.onConnectionChange(isOnline => isOnline && sync()),
+        device.network.onConnectionChange(isOnline => {
+          if (isOnline && !wasOnline) sync();
+          wasOnline = isOnline;
+        }),
       ];
       return () => stops.forEach(stop => stop());
     },

@@ -1,14 +1,36 @@
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist, type PersistStorage, type StorageValue } from 'zustand/middleware';
 import { createStore, type Mutate, type StoreApi } from 'zustand/vanilla';
 import type { Device } from '../types/device.types';
 
 /** Its `setState` gives a promise that settles once the change is on disk. */
-export type StoredStore<State> = Mutate<StoreApi<State>, [['zustand/persist', unknown]]>;
+export type StoredStore<State> = Mutate<StoreApi<State>, [['zustand/persist', State]]>;
 
 const FORMAT_VERSION = 1;
 
+/** Changes that come during one write share the next, so that a burst of frames costs two. */
+const onDisk = <State>({ storage, reportCrash }: Device): PersistStorage<State> => {
+  let unwritten: StorageValue<State> | null = null;
+  let writing = Promise.resolve();
+  const write = (key: string): Promise<void> => {
+    const json = JSON.stringify(unwritten);
+    unwritten = null;
+    // A full disk must not stop an alarm.
+    return storage.setItem(key, json).catch(reportCrash);
+  };
+  return {
+    getItem: async key =>
+      JSON.parse((await storage.getItem(key)) ?? 'null') as StorageValue<State> | null,
+    removeItem: key => storage.removeItem(key),
+    setItem(key, value) {
+      if (!unwritten) writing = writing.then(() => write(key));
+      unwritten = value;
+      return writing;
+    },
+  };
+};
+
 export const createStoredStore = <State>(
-  { storage, reportCrash }: Device,
+  device: Device,
   name: string,
   initial: State,
 ): StoredStore<State> =>
@@ -17,11 +39,6 @@ export const createStoredStore = <State>(
       name,
       version: FORMAT_VERSION,
       skipHydration: true,
-      storage: createJSONStorage(() => ({
-        getItem: key => storage.getItem(key),
-        removeItem: key => storage.removeItem(key),
-        // A full disk must not stop an alarm.
-        setItem: (key, value) => storage.setItem(key, value).catch(reportCrash),
-      })),
+      storage: onDisk<State>(device),
     }),
   );

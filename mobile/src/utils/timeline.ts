@@ -61,7 +61,7 @@ export const timelineOf = (incident: Incident): Moment[] =>
       at,
       text: key.includes(':') ? 'Button pressed' : 'SOS held on the phone',
     })),
+    ...incident.answers.map(({ at, name }) => ({ at, text: `${isolated(name)} answered` })),
     ...(incident.closedAt ? [{ at: incident.closedAt, text: endingOf(incident) }] : []),
     ...textMoments(incident.notifications),
-    ...incident.answers.map(({ at, name }) => ({ at, text: `${isolated(name)} answered` })),
   ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));

@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 interface Props {
   /** The name of the card, for a screen reader. */
   of: string;
-  first: { icon: IconName; label: string; onPress(): void };
+  first: { icon: IconName; label: string; onPress(): void }[];
   onEdit(): void;
   onDelete(): void;
 }
@@ -18,7 +18,7 @@ interface Props {
 export const CardActions = ({ of, first, onEdit, onDelete }: Props): ReactNode => {
   const styles = useStyles(createStyles);
   const actions = [
-    { ...first, ink: 'primary' },
+    ...first.map(action => ({ ...action, ink: 'primary' as const })),
     { icon: 'edit', label: 'Edit', ink: 'primary', onPress: onEdit },
     { icon: 'delete', label: 'Delete', ink: 'red', onPress: onDelete },
   ] as const;

@@ -14,6 +14,8 @@ interface Props {
   /** A tab has no way back, and the tab bar keeps it clear of the home bar. */
   isTab?: boolean;
   headerAction?: ReactNode;
+  /** The screen has its own words for having no connection. */
+  explainsOffline?: boolean;
   /** Stays in view, above the keyboard too. */
   footer?: ReactNode;
   scrollRef?: Ref<ScrollView>;
@@ -24,6 +26,7 @@ export const ScreenFrame = ({
   title,
   isTab,
   headerAction,
+  explainsOffline,
   footer,
   scrollRef,
   children,
@@ -51,7 +54,7 @@ export const ScreenFrame = ({
           {headerAction}
         </Line>
       </View>
-      {!isOnline && (
+      {!isOnline && !explainsOffline && (
         <Line gap="s" role="alert" style={styles.offline}>
           <Icon name="cloud-off" ink="amber" size={18} />
           <AppText variant="label" ink="amber">

@@ -53,6 +53,7 @@ const createStyles = (palette: Palette) =>
   StyleSheet.create({
     sheet: {
       flexShrink: 1,
+      boxShadow: `0 -1px 0 ${palette.border}`,
       backgroundColor: palette.page,
       borderTopLeftRadius: RADIUS.sheet,
       borderTopRightRadius: RADIUS.sheet,

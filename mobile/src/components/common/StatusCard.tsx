@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { usePalette } from '../../theme';
+import { SPACE, usePalette } from '../../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
@@ -16,7 +16,7 @@ interface Props extends PillProps {
 }
 
 export const StatusCard = ({ label, tone, title, detail, time, action }: Props): ReactNode => (
-  <Card style={[styles.striped, { borderLeftColor: usePalette().tints[tone].ink }]}>
+  <Card style={{ borderLeftWidth: SPACE.xs, borderLeftColor: usePalette().tints[tone].ink }}>
     <Line wrap gap="xs" style={styles.top}>
       <Pill label={label} tone={tone} />
       <AppText variant="caption" ink="muted">
@@ -36,6 +36,5 @@ export const StatusCard = ({ label, tone, title, detail, time, action }: Props):
 );
 
 const styles = StyleSheet.create({
-  striped: { borderLeftWidth: 4 },
   top: { justifyContent: 'space-between' },
 });

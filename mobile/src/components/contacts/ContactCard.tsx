@@ -1,14 +1,16 @@
 import { formatPhoneNumber, type Contact } from '@earshot/protocol';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { useAction } from '../../hooks/useAction';
 import { usePhone } from '../../hooks/usePhone';
+import { SPACE } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { CardActions } from '../common/CardActions';
 import { Disc } from '../common/Disc';
 import { Hint } from '../common/Hint';
-import { IconButton } from '../common/IconButton';
+import { Icon } from '../common/Icon';
 import { Column, Line } from '../common/Layout';
 import { Pill } from '../common/Pill';
 
@@ -37,15 +39,22 @@ export const ContactCard = ({ contact, onTask }: Props): ReactNode => {
           </Line>
         </Column>
         <Sortable.Handle>
-          <IconButton icon="drag-indicator" label={`Move ${name}`} onPress={() => onTask('move')} />
+          <View testID="drag-handle" style={styles.handle}>
+            <Icon name="drag-indicator" />
+          </View>
         </Sortable.Handle>
       </Line>
       <CardActions
         of={name}
-        first={{ icon: 'call', label: 'Call', onPress: () => call.run(phoneE164) }}
+        first={[
+          { icon: 'call', label: 'Call', onPress: () => call.run(phoneE164) },
+          { icon: 'swap-vert', label: 'Move', onPress: () => onTask('move') },
+        ]}
         onEdit={() => onTask('edit')}
         onDelete={() => onTask('delete')}
       />
     </Card>
   );
 };
+
+const styles = StyleSheet.create({ handle: { padding: SPACE.m, marginRight: -SPACE.m } });

@@ -55,7 +55,6 @@ export const HoldDisc = (): ReactNode => {
     <View style={styles.halo}>
       <Pressable
         role="button"
-        aria-label="SOS"
         accessibilityHint="Raises an alarm"
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={() => setConfirming(true)}

@@ -29,9 +29,12 @@ const FixAge = ({ fix }: { fix: TrailFix }): ReactNode => {
   const age = useNow() - Date.parse(fix.receivedAt);
   const isOld = age >= MINUTE;
   return (
-    <AppText variant={isOld ? 'label' : 'secondary'} ink={isOld ? 'amber' : 'muted'}>
-      {isOld ? 'Last seen' : 'Seen'} {formatAge(age)} · Accuracy {formatAccuracy(fix.accuracyM)}
-    </AppText>
+    <Line wrap style={styles.age}>
+      <AppText variant={isOld ? 'label' : 'secondary'} ink={isOld ? 'amber' : 'muted'}>
+        {isOld ? 'Last seen' : 'Seen'} {formatAge(age)}
+      </AppText>
+      <Hint>Accuracy {formatAccuracy(fix.accuracyM)}</Hint>
+    </Line>
   );
 };
 
@@ -81,4 +84,4 @@ export const TrailMap = ({ fixes, floorHint, helpers = [] }: Props): ReactNode =
   );
 };
 
-const styles = StyleSheet.create({ fix: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ age: { rowGap: 0 }, fix: { justifyContent: 'space-between' } });

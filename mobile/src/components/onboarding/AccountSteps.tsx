@@ -27,6 +27,7 @@ export const PinStep = ({ onNext, ...step }: StepProps): ReactNode => {
   return (
     <OnboardingPage
       {...step}
+      isCrowded
       icon="lock"
       title="Set your PIN"
       reason="Only these 4 digits can cancel an alarm."

@@ -24,6 +24,8 @@ export interface PageWording {
 interface Props extends Omit<StepProps, 'onNext'>, PageWording {
   /** What the page asks for, kept in reach of a thumb. */
   children: ReactNode;
+  /** On a short screen, the picture gives way. */
+  isCrowded?: boolean;
 }
 
 export const OnboardingPage = ({
@@ -32,6 +34,7 @@ export const OnboardingPage = ({
   icon,
   title,
   reason,
+  isCrowded,
   children,
 }: Props): ReactNode => {
   const styles = useStyles(createStyles);
@@ -40,7 +43,7 @@ export const OnboardingPage = ({
   return (
     <ScreenFrame title="Set up Earshot" footer={children}>
       <Middle>
-        {!isShort && <Disc icon={icon} size={120} />}
+        {!(isShort && isCrowded) && <Disc icon={icon} size={isShort ? 72 : 120} />}
         <AppText variant="badge" ink="primary">
           Step {index + 1} of {count}
         </AppText>

@@ -58,11 +58,13 @@ export const PlaceCard = ({
       <AppText variant="secondary">{describeWatchers(place)}</AppText>
       <CardActions
         of={place.name}
-        first={{
-          icon: 'share',
-          label: 'Share',
-          onPress: () => navigation.navigate('SharePlace', { place }),
-        }}
+        first={[
+          {
+            icon: 'share',
+            label: 'Share',
+            onPress: () => navigation.navigate('SharePlace', { place }),
+          },
+        ]}
         onEdit={() => navigation.navigate('PlaceForm', { place })}
         onDelete={() => setDeleting(true)}
       />

@@ -8,24 +8,23 @@ import { Column } from '../../components/common/Layout';
 import { Waiting } from '../../components/common/Loading';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useNow } from '../../hooks/useNow';
+import { usePhoneNow } from '../../hooks/useNow';
 import { usePolled } from '../../hooks/useServerData';
 import type { ScreenProps } from '../../types/navigation.types';
 
-// A phone's clock may be this far out before the server corrects the times that it posts.
-const CLOCK_DOUBT = 5 * SECOND;
-
 export const TestButtonScreen = ({ route, navigation }: ScreenProps<'TestButton'>): ReactNode => {
-  const button = usePolled(myButtons, 3 * SECOND).data?.find(({ id }) => id === route.params.id);
+  const { data: buttons, isFetchedAfterMount, isError } = usePolled(myButtons, 3 * SECOND);
+  const button = buttons?.find(({ id }) => id === route.params.id);
   const lastTestAt = button?.lastTestAt ?? null;
-  const now = useNow();
-  const [start, setStart] = useState({ at: now, lastTestAt });
+  const now = usePhoneNow();
+  const [start, setStart] = useState<{ at: number; lastTestAt?: string | null }>({ at: now });
+  // From a fresh answer, or a test made since the list was last fetched would pass for a new one.
+  if (start.lastTestAt === undefined && isFetchedAfterMount && !isError)
+    setStart({ ...start, lastTestAt });
 
   // Only the server's word counts, since that proves the whole way from the button.
   const isHeard =
-    lastTestAt !== null &&
-    lastTestAt !== start.lastTestAt &&
-    Date.parse(lastTestAt) >= start.at - CLOCK_DOUBT;
+    start.lastTestAt !== undefined && lastTestAt !== null && lastTestAt !== start.lastTestAt;
   const secondsLeft = Math.ceil((start.at + DURATIONS.broadcast - now) / SECOND);
   const waitingStage = secondsLeft > 0 ? 'listening' : 'silent';
   const stage = isHeard ? 'heard' : waitingStage;

@@ -74,6 +74,7 @@ export const IncidentScreen = ({ route }: ScreenProps<'Incident'>): ReactNode =>
   return (
     <ScreenFrame
       title="Alarm"
+      explainsOffline={!incident}
       footer={covered.presses.length > 0 && <CancelPad alarm={covered} onTyping={showPad} />}
     >
       {aboveThePad()}

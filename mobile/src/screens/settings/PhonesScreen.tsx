@@ -4,7 +4,6 @@ import { myPhones, signOtherPhoneOut } from '../../api/account';
 import { Button } from '../../components/common/Button';
 import { Hint } from '../../components/common/Hint';
 import { Loading } from '../../components/common/Loading';
-import { Pill } from '../../components/common/Pill';
 import { Row } from '../../components/common/Row';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { PinSheet } from '../../components/pin/PinSheet';
@@ -26,12 +25,10 @@ export const PhonesScreen = (): ReactNode => {
         <Row
           key={phone.id}
           icon="smartphone"
-          title={phone.name}
+          title={phone.isThisPhone ? `${phone.name} (this phone)` : phone.name}
           detail={`Signed in ${dayOf(phone.signedInAt)}\nLast used ${dayOf(phone.lastUsedAt)}`}
         >
-          {phone.isThisPhone ? (
-            <Pill label="This phone" tone="blue" />
-          ) : (
+          {!phone.isThisPhone && (
             <Button
               kind="plainDanger"
               label="Sign out"

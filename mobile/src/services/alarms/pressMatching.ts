@@ -34,6 +34,8 @@ export const matchPressesToIncidents = (
       server.put(incidentById(reply.id), reply);
       match(reply, awaitsServer);
       detach(server.refreshLive());
+    } else if (item.kind === 'sos') {
+      update(({ key }) => key === item.observation.id, { stage: 'ignored' });
     }
   });
 

@@ -2,6 +2,7 @@ import { DURATIONS, LIMITS, isTestFrame, pressKey } from '@earshot/protocol';
 import type { Queued } from '../../stores/queueStore';
 
 export const MOST_QUEUED = 400;
+const DROPPED_WHEN_FULL = 40;
 
 // A PIN goes behind every press, so that the server knows of any that came after it.
 const SENDING_ORDER: Queued['kind'][] = ['sos', 'sighting', 'pin', 'position', 'placeEvent'];
@@ -37,7 +38,10 @@ export const withinBounds = (items: Queued[]): Queued[] => {
     if (lastOfButton.get(item.sighting.buttonId) === item) return item.isOwn ? 5 : 4;
     return firstOfPress.get(pressKey(item.sighting)) === item ? 3 : 1;
   };
-  const worths = items.map(worthOf);
-  const oldestOfLeastWorth = worths.indexOf(Math.min(...worths));
-  return items.filter((_, index) => index !== oldestOfLeastWorth);
+  const dropped = items
+    .map((item, age) => ({ item, rank: worthOf(item) * items.length + age }))
+    .sort((a, b) => a.rank - b.rank)
+    .slice(0, DROPPED_WHEN_FULL)
+    .map(({ item }) => item);
+  return items.filter(item => !dropped.includes(item));
 };

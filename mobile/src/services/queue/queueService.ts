@@ -19,8 +19,6 @@ export interface SendQueue {
   onSettled(listener: (settlement: Settlement) => void): void;
 }
 
-const raisesAlarm = ({ kind }: Queued): boolean => kind === 'sighting' || kind === 'sos';
-
 export const createSendQueue = ({ device, stores, client, detach }: PhoneBase): SendQueue => {
   const { clock } = device;
   const listeners: ((settlement: Settlement) => void)[] = [];
@@ -43,7 +41,8 @@ export const createSendQueue = ({ device, stores, client, detach }: PhoneBase): 
         reply => ({ reply }),
         (refusal: CallFailure) => ({ refusal }),
       );
-    if (result.refusal && (raisesAlarm(item) || !result.refusal.isFinal)) return false;
+    // Our server refuses no frame for good, so a frame leaves only on its 202.
+    if (result.refusal && (item.kind === 'sighting' || !result.refusal.isFinal)) return false;
     keepOnly(queued().filter(each => !batch.includes(each)));
     for (const each of batch) listeners.forEach(listener => listener({ item: each, ...result }));
     return true;

@@ -37,7 +37,7 @@ interface Parts {
 /** A phone that the server has signed out still has its account id, and goes on listening. */
 export const isRelaying = ({ status, preferences }: Stores): boolean => {
   const { isRelayOn, accountId } = preferences.getState();
-  return isRelayOn && Boolean(accountId ?? status.getState().token);
+  return isRelayOn && (accountId !== null || status.getState().token !== null);
 };
 
 /** From advertisement bytes to a sighting in the queue. */
