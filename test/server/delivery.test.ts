@@ -173,7 +173,7 @@ describe('the outbox', () => {
     const { server, owner } = await usualCase();
     server.sms.outcomeFor = () => 'failed';
     await enqueue(server.db, [textToGran(owner.id, 'alarm', 'needs help')], server.context.now());
-    await claimerFor('alarm')(server.db, { now: server.context.now(), most: 1 });
+    await claimerFor('alarm')(server.db, { now: server.context.now(), most: 1, heldIds: [] });
     await server.at(1000);
     expect(server.told()).toEqual([5, 10, 40, 160].map(at => `${at} needs help: Gran`));
   });

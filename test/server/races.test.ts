@@ -41,6 +41,35 @@ test('20 phones that post one press at once make one incident, one activation an
   expect(server.told()).toEqual([ALERTS_AT_10]);
 });
 
+test('presses that share a statement stay apart, and one that cannot be saved fails alone', async () => {
+  const { server } = await onARealPool();
+  const crowd = (await crowdOf(server, 6)).map(asOwner);
+  const buttonId = (index: number) => `BUTTON00000${index}`;
+  await Promise.all(
+    crowd.map((person, index) => person.post('/buttons', { id: buttonId(index), name: 'Mine' })),
+  );
+  await sql`alter table fixes add check (lat <> 0)`.execute(server.db);
+
+  const replies = await Promise.all(
+    crowd.map((person, lat) => person.hear({ buttonId: buttonId(lat), fix: { lat, lng: 1 } })),
+  );
+  expect(replies.map(({ status }) => status)).toEqual([503, 202, 202, 202, 202, 202]);
+  expect(server.takeErrors()).toHaveLength(1);
+
+  const others = crowd.slice(1);
+  await Promise.all(
+    others.map((person, index) =>
+      person.hear({ buttonId: buttonId(index + 1), fix: { lat: index + 1, lng: 2 } }),
+    ),
+  );
+  expect(await Promise.all(others.map(person => person.incident()))).toMatchObject(
+    others.map(({ id }, index) => ({
+      ownerId: id,
+      fixes: [{ lat: index + 1 }, { lat: index + 1 }],
+    })),
+  );
+});
+
 test('different presses and an SOS, all at once, are one incident that counts each', async () => {
   const { owner } = await onARealPool();
   const id = randomUUID();

@@ -1,7 +1,8 @@
 import { DAY, HOUR, type SignedInPhone } from '@earshot/protocol';
 import { sql } from 'kysely';
+import { batchedLookUp } from '../core/batching';
 import type { Caller, Context } from '../core/context';
-import { prepared, type Database } from '../core/database';
+import type { Database } from '../core/database';
 import { found } from '../core/refusal';
 import { hashToken, newToken } from '../core/secrets';
 import { plus } from '../core/time';
@@ -13,7 +14,8 @@ interface SignIn extends Caller {
   lastUsedAt: Date;
 }
 
-const selectSignIn = prepared<{ tokenHash: string }, SignIn>(
+const selectSignIn = batchedLookUp<{ tokenHash: string }, SignIn>(
+  { tokenHash: 'text' },
   ({ tokenHash }) => sql`
     select phones.id as phone_id, user_id, last_used_at, helper_opt_in
     from phones join users on users.id = user_id where token_hash = ${tokenHash}`,
@@ -21,7 +23,7 @@ const selectSignIn = prepared<{ tokenHash: string }, SignIn>(
 
 export const findSignIn = async (context: Context, token: string): Promise<SignIn | null> => {
   const now = context.now();
-  const [signIn] = await selectSignIn(context.db, { tokenHash: hashToken(token) });
+  const signIn = await selectSignIn(context.db, { tokenHash: hashToken(token) });
   if (!signIn || plus(signIn.lastUsedAt, SIGN_IN_LASTS) <= now) return null;
   // Noting every use would make a write of every request.
   if (plus(signIn.lastUsedAt, HOUR) <= now) {

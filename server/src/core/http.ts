@@ -27,6 +27,7 @@ export const createApi = async (context: Context): Promise<Api> => {
     loggerInstance: context.log,
     // Fastify's own lines hold the URL, and URLs hold tokens.
     logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: log => log,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 30 * SECOND,
     trustProxy: context.settings.TRUST_PROXY,

@@ -30,17 +30,17 @@ const hear = async (
   context: Context,
   relayId: string,
   signals: Signal[],
-  read: (db: Database, query: SourceQuery) => Promise<Source[]>,
+  read: (db: Database, query: SourceQuery) => Promise<Source | undefined>,
   judge: (source: Source, signals: Signal[]) => Verdict,
 ): Promise<Source | undefined> => {
   const keys = signals.map(({ key }) => key);
   for (let tries = 0; tries < MOST_TRIES; tries++) {
     const now = context.now();
-    const [source] = await read(context.db, { relayId, keys, now });
+    const source = await read(context.db, { relayId, keys, now });
     if (!source) return undefined;
     const heard = { source, signals, relayId, now };
     const result = await saveVerdict(context.db, heard, judge(source, signals));
-    if (!result?.isSaved) continue;
+    if (!result) continue;
     if (result.isDue) context.wake();
     return source;
   }

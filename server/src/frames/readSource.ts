@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '@earshot/protocol';
 import { sql } from 'kysely';
-import { prepared, type Sql } from '../core/database';
+import { batchedLookUp } from '../core/batching';
+import type { Sql } from '../core/database';
 import { intervalOf, isoOf, jsonRows } from '../core/sqlPieces';
 import { ownerName } from '../incidents/sqlPieces';
 import type { LabelledPlace } from './floorHint';
@@ -25,13 +26,15 @@ export interface SourceQuery {
   now: Date;
 }
 
+const QUERY_TYPES = { relayId: 'uuid', keys: 'text[]', now: 'timestamptz' };
+
 const ALARMS_BEFORE_PACING = 10;
 
 const selectSource = (
   { relayId, keys, now }: Record<keyof SourceQuery, Sql>,
   source: { columns: Sql; from: Sql; owns: Sql },
 ): Sql => {
-  const since = (ms: number): Sql => sql`${now}::timestamptz - ${intervalOf(ms)}`;
+  const since = (ms: number): Sql => sql`${now} - ${intervalOf(ms)}`;
   const itsIncidents = sql`from incidents i where i.owner_id = u.id and (${source.owns})`;
   return sql`
     select u.id as owner_id, u.revision, ${source.columns},
@@ -52,14 +55,16 @@ const selectSource = (
 };
 
 // One person's emergency is one incident, whether their button or their phone raised it.
-export const readButtonSource = prepared<SourceQuery & { buttonId: string }, Source>(params =>
-  selectSource(params, {
-    columns: sql`b.id as button_id, b.carried_by_owner as about_owner, b.ask_helpers,
+export const readButtonSource = batchedLookUp<SourceQuery & { buttonId: string }, Source>(
+  { ...QUERY_TYPES, buttonId: 'text' },
+  params =>
+    selectSource(params, {
+      columns: sql`b.id as button_id, b.carried_by_owner as about_owner, b.ask_helpers,
       case when b.carried_by_owner then ${ownerName} else b.assignee_label end as who`,
-    from: sql`buttons b join users u on u.id = b.owner_id where b.id = ${params.buttonId}`,
-    owns: sql`i.button_id = b.id or (b.carried_by_owner and i.about_owner
+      from: sql`buttons b join users u on u.id = b.owner_id where b.id = ${params.buttonId}`,
+      owns: sql`i.button_id = b.id or (b.carried_by_owner and i.about_owner
       and (i.source = 'sos' or i.hidden_at is not null))`,
-  }),
+    }),
 );
 
 const ownPhone = (relayId: Sql): { columns: Sql; from: Sql } => ({
@@ -67,7 +72,7 @@ const ownPhone = (relayId: Sql): { columns: Sql; from: Sql } => ({
   from: sql`users u where u.id = ${relayId}`,
 });
 
-export const readSosSource = prepared<SourceQuery, Source>(params =>
+export const readSosSource = batchedLookUp<SourceQuery, Source>(QUERY_TYPES, params =>
   selectSource(params, {
     ...ownPhone(params.relayId),
     owns: sql`i.about_owner and i.source <> 'drill'`,
@@ -75,7 +80,7 @@ export const readSosSource = prepared<SourceQuery, Source>(params =>
 );
 
 /** Only the incident of the named press, and only if it is the owner who needs help. */
-export const readPositionSource = prepared<SourceQuery, Source>(params =>
+export const readPositionSource = batchedLookUp<SourceQuery, Source>(QUERY_TYPES, params =>
   selectSource(params, {
     ...ownPhone(params.relayId),
     owns: sql`i.about_owner and i.id in (

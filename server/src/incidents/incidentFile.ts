@@ -1,5 +1,6 @@
 import type { TrailFix } from '@earshot/protocol';
 import { sql, type Selectable } from 'kysely';
+import { fieldsOf, recordColumns } from '../core/batching';
 import type { Context } from '../core/context';
 import { prepared, type Database } from '../core/database';
 import { jsonRows } from '../core/sqlPieces';
@@ -92,7 +93,7 @@ const CHANGEABLE = {
 } satisfies Partial<Record<keyof IncidentsTable, string>>;
 
 const updateFiles = prepared<{ ids: string[]; files: string; recipients: string }, never>(p => {
-  const columns = Object.entries(CHANGEABLE);
+  const columns = Object.entries(fieldsOf('file', CHANGEABLE));
   return sql`
     with added as (
       insert into recipients (incident_id, id, role, name, phone, token, on_owners_phone)
@@ -100,9 +101,9 @@ const updateFiles = prepared<{ ids: string[]; files: string; recipients: string 
         role text, name text, phone text, token text, "onOwnersPhone" boolean)
     )
     update incidents
-    set ${sql.join(columns.map(([name]) => sql`${sql.ref(name)} = ${sql.raw(`file."${name}"`)}`))}
+    set ${sql.join(columns.map(([name, value]) => sql`${sql.ref(name)} = ${value}`))}
     from json_to_recordset(${p.files})
-      as file(id uuid, ${sql.raw(columns.map(([name, type]) => `"${name}" ${type}`).join())})
+      as file(id uuid, ${recordColumns(CHANGEABLE)})
     where incidents.id = any(${p.ids}) and incidents.id = file.id`;
 });
 

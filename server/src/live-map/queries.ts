@@ -1,5 +1,6 @@
 import { DURATIONS, HOUR, isOpen, type FollowedAlarm } from '@earshot/protocol';
 import { sql } from 'kysely';
+import { batchedLookUp } from '../core/batching';
 import type { Context } from '../core/context';
 import { prepared, type Sql } from '../core/database';
 import { intervalOf, isoOf, jsonRows } from '../core/sqlPieces';
@@ -35,14 +36,15 @@ const toWatch = (row: Row, serverTime: string): Watch => {
   return { recipientId, view: { ...view, status: liveStatusOf(row), canAnswer, serverTime } };
 };
 
-const selectByToken = prepared<{ token: string; now: string }, Row>(({ token, now }) =>
-  selectWatches(now, sql`r.token = ${token}`),
+const selectByToken = batchedLookUp<{ token: string; now: string }, Row>(
+  { token: 'text', now: 'timestamptz' },
+  ({ token, now }) => selectWatches(now, sql`r.token = ${token}`),
 );
 
 export const watchByToken = async (context: Context, token: string): Promise<Watch | undefined> => {
   if (!/^[A-Za-z0-9]+$/.test(token)) return undefined;
   const now = context.now().toISOString();
-  const [row] = await selectByToken(context.db, { token, now });
+  const row = await selectByToken(context.db, { token, now });
   return row && toWatch(row, now);
 };
 

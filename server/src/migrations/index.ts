@@ -1,5 +1,5 @@
 import { Migrator, sql, type Migration } from 'kysely';
-import { connectDatabase, type Database } from '../core/database';
+import { FOR_BULK_WORK, connectDatabase, type Database } from '../core/database';
 import { accounts } from './001-accounts';
 import { incidents } from './002-incidents';
 import { outbox } from './003-outbox';
@@ -31,6 +31,6 @@ export const migrate = async (db: Database, bookkeepingTable = 'migrations'): Pr
 
 /** On a connection of its own, since a migration may take longer than any other query should. */
 export const migrateAt = async (url: string): Promise<void> => {
-  const db = connectDatabase(url, { max: 1, query_timeout: 0 });
+  const db = connectDatabase(url, FOR_BULK_WORK);
   await migrate(db).finally(() => db.destroy());
 };

@@ -54,9 +54,9 @@ const isOvertaken = sql`kind = 'allClear' and (
 
 export const claimerFor = (
   lane: Lane,
-): ((db: Database, params: { now: Date; most: number }) => Promise<Claimed[]>) =>
+): ((db: Database, params: { now: Date; most: number; heldIds: string[] }) => Promise<Claimed[]>) =>
   prepared(
-    ({ now, most }) => sql`
+    ({ now, most, heldIds }) => sql`
       with claimed as (
         update notifications set
           leased = true, attempts = attempts + 1, tried_at = ${now},
@@ -64,7 +64,7 @@ export const claimerFor = (
           dropped = dropped or ${lane === 'notice' ? sql`(${isOvertaken}) is true` : sql`false`},
           stopped = ${lane === 'push' ? sql`false` : isStopped}
         where id = any(array(
-          select n.id ${waitingIn(lane)} and n.due_at <= ${now}
+          select n.id ${waitingIn(lane)} and n.due_at <= ${now} and n.id <> all(${heldIds})
           order by n.due_at, n.id limit ${most} for no key update skip locked))
         returning id, attempts, target, body, dropped or stopped as is_unwanted
       )

@@ -1,4 +1,5 @@
 import { SECOND, withDeadline, type PushContent } from '@earshot/protocol';
+import { sql } from 'kysely';
 import type { Context } from '../core/context';
 import type { Job } from '../core/loop';
 import type { SmsOutcome } from '../sms/smsSender';
@@ -26,7 +27,7 @@ const sendPush: Send = async ({ push }, { id, target, body }) => {
   return 'sent';
 };
 
-const deliveryJob = (context: Context, lane: Lane, mostInFlight: number, send: Send): Job => {
+const laneJobs = (context: Context, lane: Lane, mostInFlight: number, send: Send): Job[] => {
   const { db, clock, log, metrics } = context;
   const claim = claimerFor(lane);
   const inFlight = new Map<Claimed, Promise<void>>();
@@ -51,51 +52,53 @@ const deliveryJob = (context: Context, lane: Lane, mostInFlight: number, send: S
     context.wake();
   };
 
-  // Outcomes stay in memory until the database has them, so an outage repeats as little as it can.
-  const keepBooks = async (): Promise<boolean> => {
-    const outcomes = [...unrecorded];
-    if (outcomes.length > 0) {
-      await recordOutcomes(db, outcomes, context.now());
-      unrecorded.splice(0, outcomes.length);
-    }
-    const mustRenew = inFlight.size > 0 && renewAt <= clock.now();
-    if (mustRenew) {
-      await renewLeases(db, [...inFlight.keys()], context.now());
-      renewAt = clock.now() + RENEW_EVERY;
-    }
-    return mustRenew || outcomes.length > 0;
-  };
-
-  return {
+  const sending: Job = {
     name: `${lane} delivery`,
     deadline: now => nextDeadlineIn(lane, now),
-    nextRun(stored) {
+    nextRun: stored => (inFlight.size < mostInFlight ? stored : Infinity),
+    async run() {
+      const now = context.now();
+      // After an outage, the leases on these may have run out.
+      const heldIds = [...inFlight.keys(), ...unrecorded].map(({ id }) => id);
+      const claimed = await claim(db, { now, most: mostInFlight - inFlight.size, heldIds });
+      if (inFlight.size === 0) renewAt = now.getTime() + RENEW_EVERY;
+      for (const message of claimed) inFlight.set(message, deliver(message));
+      return claimed.length > 0;
+    },
+  };
+
+  // A job of its own, so that a free place is filled without waiting for it. Outcomes stay in
+  // memory until the database has them, so an outage repeats as little as it can.
+  const bookkeeping: Job = {
+    name: `${lane} bookkeeping`,
+    deadline: () => sql`null`,
+    nextRun() {
       if (unrecorded.length > 0) return 0;
-      if (inFlight.size === 0) return stored;
-      return inFlight.size < mostInFlight ? Math.min(stored, renewAt) : renewAt;
+      return inFlight.size > 0 ? renewAt : Infinity;
     },
     async run() {
-      const didBookkeeping = await keepBooks();
-      const most = mostInFlight - inFlight.size;
-      // Other texts go back to the loop first, which lets them through only when no alarm is due.
-      if (most === 0 || (didBookkeeping && lane === 'notice')) return didBookkeeping;
-      if (inFlight.size === 0) renewAt = clock.now() + RENEW_EVERY;
-      const claimed = await claim(db, { now: context.now(), most });
-      for (const message of claimed) inFlight.set(message, deliver(message));
-      return didBookkeeping || claimed.length > 0;
+      const outcomes = [...unrecorded];
+      if (outcomes.length > 0) await recordOutcomes(db, outcomes, context.now());
+      unrecorded.splice(0, outcomes.length);
+      if (inFlight.size > 0 && renewAt <= clock.now()) {
+        await renewLeases(db, [...inFlight.keys()], context.now());
+        renewAt = clock.now() + RENEW_EVERY;
+      }
+      return true;
     },
     async drain() {
       while (inFlight.size + unrecorded.length > 0) {
         await withDeadline(clock, RENEW_EVERY, Promise.all(inFlight.values()), null);
-        await keepBooks();
+        await bookkeeping.run();
       }
     },
   };
+  return [sending, bookkeeping];
 };
 
 /** Delivery is at least once: a crash may repeat a message, and can never lose one. */
 export const deliveryJobs = (context: Context): Job[] => [
-  deliveryJob(context, 'alarm', 200, sendText),
-  deliveryJob(context, 'notice', 50, sendText),
-  deliveryJob(context, 'push', 500, sendPush),
+  ...laneJobs(context, 'alarm', 200, sendText),
+  ...laneJobs(context, 'notice', 50, sendText),
+  ...laneJobs(context, 'push', 500, sendPush),
 ];

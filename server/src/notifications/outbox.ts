@@ -30,11 +30,10 @@ export const pushTo = (userId: string, ownerId: string, content: PushContent): O
 });
 
 /** For the statement that opens an incident: the same insert, without the pacing. */
-export const insertPushes = (messages: Sql, now: Sql, onlyIf: Sql): Sql => sql`
+export const insertPushes = (rows: Sql, messages: Sql, now: Sql): Sql => sql`
   insert into notifications (owner_id, kind, lane, thread, target, body, created_at, due_at, erase_at)
-  select "ownerId", kind, 'push', target, target, body, ${now}, ${now}, ${now} + ${intervalOf(KEPT_FOR)}
-  from json_to_recordset(${messages}) as m("ownerId" uuid, kind text, target text, body text)
-  where ${onlyIf}`;
+  select m."ownerId", kind, 'push', target, target, body, ${now}, ${now}, ${now} + ${intervalOf(KEPT_FOR)}
+  from ${rows}, json_to_recordset(${messages}) as m("ownerId" uuid, kind text, target text, body text)`;
 
 const insertMessages = prepared<{ messages: string; now: Date }, never>(({ messages, now }) => {
   const gap = intervalOf(BETWEEN_PACED_TEXTS);

@@ -11,6 +11,7 @@ export const isGsm = (text: string): boolean => GSM_ALPHABET.test(text);
 export const countSmsParts = (text: string): number => {
   const gsm = isGsm(text);
   const [alone, whenSplit] = gsm ? [160, 153] : [70, 67];
+  if (text.length <= alone && !GSM_DOUBLE_WIDTH.test(text)) return 1;
   let total = 0;
   let parts = 1;
   let inPart = 0;
