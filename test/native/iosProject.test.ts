@@ -10,6 +10,10 @@ const unquoted = value => String(value).replaceAll('"', '');
 const { objects } = xcode.project(inMobile('ios/Earshot.xcodeproj/project.pbxproj')).parseSync()
   .hash.project;
 const all = kind => Object.values(objects[kind]).filter(entry => typeof entry === 'object');
+const filesOf = phase =>
+  all(phase)[0].files.map(({ value }) =>
+    unquoted(objects.PBXFileReference[objects.PBXBuildFile[value].fileRef].name),
+  );
 const targetSettings = all('XCBuildConfiguration')
   .map(({ buildSettings }) => buildSettings)
   .filter(settings => settings.PRODUCT_NAME);
@@ -23,7 +27,8 @@ test('both configurations build app.earshot, for the iOS that the QR scanner nee
     '../node_modules/react-native-vision-camera-barcode-scanner/VisionCameraBarcodeScanner.podspec',
   );
   const [version] = captures(podspec, /:ios => ([\d.]+)/g);
-  expect(podfile).toContain(`platform :ios, '${version}'`);
+  expect(podfile).toContain(`oldest_ios = '${version}'\nplatform :ios, oldest_ios`);
+  expect(podfile).toMatch(/pods_project\.targets.*\s.*_DEPLOYMENT_TARGET'\] = oldest_ios/);
   expect(targetSettings).toHaveLength(2);
   for (const settings of targetSettings) {
     expect(settings.PRODUCT_BUNDLE_IDENTIFIER).toBe('app.earshot');
@@ -49,10 +54,7 @@ test('the project lists every file of ours, and copies those that the app reads'
       .sort(),
   );
 
-  const copied = all('PBXResourcesBuildPhase')[0].files.map(({ value }) =>
-    unquoted(objects.PBXFileReference[objects.PBXBuildFile[value].fileRef].name),
-  );
-  expect(copied).toEqual(
+  expect(filesOf('PBXResourcesBuildPhase')).toEqual(
     expect.arrayContaining([
       `${info.UILaunchStoryboardName}.storyboard`,
       'Images.xcassets',
@@ -60,6 +62,26 @@ test('the project lists every file of ours, and copies those that the app reads'
       'PrivacyInfo.xcprivacy',
     ]),
   );
+});
+
+test('it has the scene that iOS 27 demands, and starts the relay without one', () => {
+  const [scene] =
+    info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const className = scene.UISceneDelegateClassName.replace('$(PRODUCT_MODULE_NAME).', '');
+  const sceneDelegate = readMobile(`ios/Earshot/${className}.swift`);
+  expect(sceneDelegate).toContain(`class ${className}: UIResponder, UIWindowSceneDelegate`);
+  expect(filesOf('PBXSourcesBuildPhase')).toEqual(['AppDelegate.swift', `${className}.swift`]);
+  expect(appDelegate).toContain('startReactNative(');
+  expect(sceneDelegate).not.toContain('startReactNative(');
+});
+
+test('the link that launched the app waits for a notification that React Native does post', () => {
+  const [name] = captures(appDelegate, /Notification\.Name\("(\w+)"\)/g);
+  const react = '../node_modules/react-native/React';
+  expect(readMobile(react, 'Base/RCTRootView.m')).toContain(`${name} = @"${name}"`);
+  expect(
+    readMobile(react, 'Fabric/Mounting/ComponentViews/Root/RCTRootComponentView.mm'),
+  ).toContain(`postNotificationName:${name}`);
 });
 
 test('iOS wakes the app for buttons and positions', () => {
