@@ -50,6 +50,12 @@ test.each([
     `${JAVA}/asterinet/react/bgactions/RNBackgroundActionsTask.java`,
     /throw e;/,
   ],
+  [
+    'react-native-wifi-reborn',
+    'ignores our SDK levels',
+    'android/build.gradle',
+    /safeExtGet\(\w+Sdk/,
+  ],
 ])('patched, %s no longer %s', (library, _fault, file, trace) => {
   expect(readMobile(folderOf(library), file)).not.toMatch(trace);
 });
