@@ -122,3 +122,18 @@ test('an iPhone waits out a passing error, but not a denial', async () => {
   fail(1);
   expect(await after(0, fix)).toBeNull();
 });
+
+test.each([
+  ['its first position', ({ deliver }) => deliver(0)],
+  ['an error', ({ fail }) => fail(2)],
+  ['10 s', ({ clock }) => clock.advance(10 * SECOND)],
+])('an Android watch that may still be beginning is cleared only after %s', async (_, proceed) => {
+  const rig = setUp();
+  const fix = rig.locator.locate(MAX_AGE);
+  rig.geolocation.getCurrentPosition.mock.calls[0][0](rig.position(0));
+  expect(await fix).toMatchObject({ lat: 51.5 });
+  expect(rig.watches.size).toBe(1);
+
+  await proceed(rig);
+  expect([rig.watches.size, rig.clock.pendingTimers()]).toEqual([0, 0]);
+});

@@ -6,6 +6,7 @@ import type { Device, Locator, TimedFix } from '../types/device.types';
 
 const GIVE_UP_AFTER = 20 * SECOND;
 const RESTART_AFTER = 5 * SECOND;
+const BEGINS_WITHIN = 10 * SECOND;
 const WATCH_MAX_AGE = 10 * SECOND;
 const PERMISSION_DENIED = 1;
 
@@ -35,6 +36,7 @@ export const createLocator = (
 ): Locator => {
   const watchers = new Set<Watcher>();
   let stopWatch: Stop | null = null;
+  let isBeginning = false;
   let newest: TimedFix | null = null;
 
   const publish = ({ coords }: GeoPosition, measuredAt: number): void => {
@@ -46,6 +48,12 @@ export const createLocator = (
     [...watchers].forEach(watcher => watcher.onFix(fix));
   };
 
+  const stopIfUnwanted = (): void => {
+    if (watchers.size > 0 || isBeginning) return;
+    stopWatch?.();
+    stopWatch = null;
+  };
+
   const onError = ({ code }: GeoError): void => {
     // iOS keeps trying by itself. On Android an error means that the watch never began.
     if (platform === 'android') {
@@ -55,6 +63,12 @@ export const createLocator = (
     if (platform === 'android' || code === PERMISSION_DENIED) {
       watchers.forEach(watcher => watcher.onRefused?.());
     }
+    stopIfUnwanted();
+  };
+
+  const onBegun = (): void => {
+    isBeginning = false;
+    stopIfUnwanted();
   };
 
   const startWatch = (): void => {
@@ -67,6 +81,7 @@ export const createLocator = (
         arrivedAt - previous.arrivedAt >= SECOND / 2 && Math.abs(lag - previous.lag) < SECOND / 2;
       previous = { arrivedAt, lag };
       publish(position, keepsPace ? arrivedAt : position.timestamp);
+      onBegun();
     };
     const id = geolocation.watchPosition(onPosition, onError, {
       ...PRECISE_AND_SILENT,
@@ -74,7 +89,14 @@ export const createLocator = (
       interval: 2 * SECOND,
       fastestInterval: SECOND,
     });
-    stopWatch = () => geolocation.clearWatch(id);
+    // Android begins a watch after a check of its own. Cleared before that, it would run for ever.
+    isBeginning = platform === 'android';
+    const stopWaiting = clock.after(BEGINS_WITHIN, onBegun);
+    stopWatch = () => {
+      isBeginning = false;
+      stopWaiting();
+      geolocation.clearWatch(id);
+    };
   };
 
   /** A watch opens with the system's last fix, however old, so each watcher names its limit. */
@@ -87,9 +109,7 @@ export const createLocator = (
     if (!stopWatch) startWatch();
     return () => {
       watchers.delete(watcher);
-      if (watchers.size > 0) return;
-      stopWatch?.();
-      stopWatch = null;
+      stopIfUnwanted();
     };
   };
 
