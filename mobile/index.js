@@ -25,8 +25,6 @@ import * as localize from 'react-native-localize';
 import * as maps from 'react-native-maps';
 import * as prompts from 'react-native-permissions';
 import shareSheet from 'react-native-share';
-import * as camera from 'react-native-vision-camera';
-import * as barcodes from 'react-native-vision-camera-barcode-scanner';
 import wifiManager from 'react-native-wifi-reborn';
 import { name } from './app.json';
 import { App } from './src/App';
@@ -46,6 +44,7 @@ import { createPermissions } from './src/modules/permissions';
 import { createQrScanner } from './src/modules/qrScanner';
 import { createRadio } from './src/modules/radio';
 import { createShare } from './src/modules/share';
+import { createStayAwake } from './src/modules/stayAwake';
 import { createStorage } from './src/modules/storage';
 import { createStreetMap } from './src/modules/streetMap';
 import { createWifi } from './src/modules/wifi';
@@ -69,7 +68,14 @@ const background = createBackgroundWork(
   basics,
 );
 const bluetooth = createBluetooth(BleManager, { ...basics, locator });
-const shared = { ...settings, ...basics, background, bluetooth };
+const stayAwake = createStayAwake(backgroundActions, basics);
+const shared = { ...settings, ...basics, background, bluetooth, stayAwake };
+
+// Loading these starts the system's camera service, which a launch for a button must not wait for.
+const loadCamera = () => ({
+  camera: require('react-native-vision-camera'),
+  barcodes: require('react-native-vision-camera-barcode-scanner'),
+});
 
 // Outside React: a phone that was woken for a button, or has just rebooted, draws no screen.
 const phone = startPhone({
@@ -93,7 +99,7 @@ const phone = startPhone({
   links: createLinks(Linking, shared),
   share: createShare(shareSheet),
   StreetMap: createStreetMap(maps, shared),
-  QrScanner: createQrScanner({ camera, barcodes }, shared),
+  QrScanner: createQrScanner(loadCamera, shared),
 });
 
 const Root = () => <App phone={phone} />;

@@ -155,6 +155,12 @@ describe('monitoring', () => {
     expect(onCrossing.mock.calls).toEqual([true, false, true].map(inside => ['pitch', inside]));
   });
 
+  test('a crossing asks for time to be confirmed and posted in', async () => {
+    const { emit, needs } = setUp();
+    await emit('regionDidEnter');
+    expect(needs.stayAwake).toHaveBeenCalled();
+  });
+
   test('switching Bluetooth off is not leaving', async () => {
     const { emit, monitor, onCrossing, phone } = setUp();
     monitor([pitch], onCrossing);

@@ -7,13 +7,19 @@ const setUp = async (getDefaultCameraDevice = async () => ({ id: 'back' })) => {
   const { needs, setVisible } = createSurroundings('ios');
   const camera = { getDefaultCameraDevice, Camera: props => <View testID="camera" {...props} /> };
   const QrScanner = createQrScanner(
-    { camera, barcodes: { useBarcodeScannerOutput: output => output } },
+    () => ({ camera, barcodes: { useBarcodeScannerOutput: output => output } }),
     needs,
   );
   const props = { onScanned: jest.fn(), onUnavailable: jest.fn() };
   await renderAsync(<QrScanner {...props} />);
   return { ...props, setVisible };
 };
+
+test('a launch does not load the camera libraries', () => {
+  const load = jest.fn();
+  createQrScanner(load, createSurroundings('ios').needs);
+  expect(load).not.toHaveBeenCalled();
+});
 
 test('a code that stays in view is reported once', async () => {
   const { onScanned, onUnavailable } = await setUp();

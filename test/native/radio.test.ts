@@ -196,3 +196,11 @@ test('whatever happens, starts stay 7 s apart and exactly one scan comes back', 
   });
   return fc.assert(property, { seed: 3, numRuns: 40 });
 });
+
+test('a press asks for time to be posted in, and an advertisement with no data does not', async () => {
+  const { advertise, needs } = await scanning('ios');
+  advertise({ serviceData: null });
+  expect(needs.stayAwake).not.toHaveBeenCalled();
+  advertise(PRESS);
+  expect(needs.stayAwake).toHaveBeenCalled();
+});

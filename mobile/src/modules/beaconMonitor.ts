@@ -3,6 +3,7 @@ import type { BeaconRegion as SystemRegion } from '@hkpuits/react-native-beacons
 import type { Beacons, Device } from '../types/device.types';
 import type { Bluetooth } from './bluetooth';
 import { createMailbox } from './mailbox';
+import type { StayAwake } from './stayAwake';
 
 const IOS_REGION_LIMIT = 20;
 
@@ -12,13 +13,14 @@ const regionKey = ({ identifier, uuid, major, minor }: SystemRegion): string =>
 const without = (regions: SystemRegion[], others: SystemRegion[]): SystemRegion[] =>
   regions.filter(region => !others.map(regionKey).includes(regionKey(region)));
 
+interface Needs extends Pick<Device, 'platform' | 'reportCrash'> {
+  bluetooth: Bluetooth;
+  stayAwake: StayAwake;
+}
+
 export const createBeaconMonitor = (
   manager: typeof BeaconsManager,
-  {
-    platform,
-    bluetooth,
-    reportCrash,
-  }: Pick<Device, 'platform' | 'reportCrash'> & { bluetooth: Bluetooth },
+  { platform, bluetooth, stayAwake, reportCrash }: Needs,
 ): Beacons['monitor'] => {
   if (platform === 'android') return () => () => {};
   const crossings = createMailbox<{ id: string; inside: boolean }>();
@@ -26,6 +28,7 @@ export const createBeaconMonitor = (
   let inOrder = Promise.resolve();
 
   const cross = ({ identifier }: SystemRegion, inside: boolean): void => {
+    stayAwake();
     inOrder = inOrder
       .then(async () => {
         // To iOS, switching Bluetooth off can look like leaving.

@@ -14,10 +14,12 @@ interface Libraries {
 
 // Not the library's own CodeScanner, which throws while the list of cameras is still loading.
 export const createQrScanner = (
-  { camera: { Camera, getDefaultCameraDevice }, barcodes: { useBarcodeScannerOutput } }: Libraries,
+  loadLibraries: () => Libraries,
   { background }: Pick<Device, 'background'>,
 ): Device['QrScanner'] => {
   const QrScanner = ({ onScanned, onUnavailable }: QrScannerProps) => {
+    const { Camera, getDefaultCameraDevice } = loadLibraries().camera;
+    const { useBarcodeScannerOutput } = loadLibraries().barcodes;
     const [backCamera, setBackCamera] = useState<VisionCamera.CameraDevice | 'missing' | null>(
       null,
     );
@@ -31,7 +33,7 @@ export const createQrScanner = (
         found => setBackCamera(found ?? 'missing'),
         () => setBackCamera('missing'),
       );
-    }, []);
+    }, [getDefaultCameraDevice]);
     useEffect(() => {
       if (backCamera === 'missing') giveUp();
     }, [backCamera]);

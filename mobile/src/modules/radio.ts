@@ -4,6 +4,7 @@ import type { BleError, Device as Advertiser, ScanOptions } from 'react-native-b
 import type { Device, Radio, RadioListener, RadioState } from '../types/device.types';
 import type { Bluetooth, RadioObstacle } from './bluetooth';
 import type { BuildSettings } from './buildSettings';
+import type { StayAwake } from './stayAwake';
 
 // Android ignores a sixth start within 30 s, and demotes a scan that has run for 10 min.
 const BETWEEN_STARTS = 7 * SECOND;
@@ -25,11 +26,11 @@ const OBSTACLE_BY_ERROR: Record<number, RadioObstacle> = {
 };
 
 type Needs = Pick<Device, 'clock' | 'platform' | 'background'> &
-  Pick<BuildSettings, 'buttonServiceUuid'>;
+  Pick<BuildSettings, 'buttonServiceUuid'> & { stayAwake: StayAwake };
 
 export const createRadio = (
   bluetooth: Bluetooth,
-  { clock, platform, background, buttonServiceUuid }: Needs,
+  { clock, platform, background, buttonServiceUuid, stayAwake }: Needs,
 ): Radio => {
   const listeners = new Set<RadioListener>();
   let state: RadioState = 'starting';
@@ -69,6 +70,7 @@ export const createRadio = (
     report('scanning');
     const serviceData = advertiser?.serviceData?.[buttonServiceUuid];
     if (!serviceData) return;
+    stayAwake();
     listeners.forEach(listener =>
       listener.onAdvertisement(toByteArray(serviceData), advertiser.rssi),
     );

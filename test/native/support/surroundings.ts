@@ -20,6 +20,7 @@ export const createSurroundings = platform => {
     platform,
     clock,
     reportCrash: jest.fn(),
+    stayAwake: jest.fn(),
     permissions: { isGranted: async name => !phone.denied.includes(name) },
     locator: { isSwitchedOn: async () => phone.locationOn },
     bluetooth: { findObstacle: async () => phone.obstacle },
