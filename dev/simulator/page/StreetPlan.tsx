@@ -1,6 +1,6 @@
-import { formatDistance } from '@earshot/protocol';
+import { formatDistance, type Offset } from '@earshot/protocol';
 import { useState, type ReactNode } from 'react';
-import { SPOTS, THINGS, type ThingId } from '../world/cast';
+import { BUTTONS, SPOTS, THINGS, type ThingId } from '../world/cast';
 import { Streets } from '../world/Streets';
 import { moveThing } from '../world/worldStore';
 import { PlanMarker } from './PlanMarker';
@@ -12,6 +12,10 @@ export const StreetPlan = (): ReactNode => {
   const [zoom, setZoom] = useState(ZOOMS.Street);
   const [chosen, setChosen] = useState<ThingId>('owner');
   const { width, height, barM } = STREET_VIEW;
+
+  // A button goes a few steps aside, so that a phone does not hide it.
+  const moveTo = ({ east, north }: Offset): void =>
+    moveThing(window.simulator.world, chosen, { east: east + (chosen in BUTTONS ? 16 : 0), north });
 
   return (
     <section className="card plan" aria-label="Street plan">
@@ -57,9 +61,7 @@ export const StreetPlan = (): ReactNode => {
           aria-label="Move to"
           className="grow"
           value=""
-          onChange={({ target }) =>
-            moveThing(window.simulator.world, chosen, SPOTS[target.value as keyof typeof SPOTS])
-          }
+          onChange={({ target }) => moveTo(SPOTS[target.value as keyof typeof SPOTS])}
         >
           <option value="" disabled>
             Move to…

@@ -103,6 +103,9 @@ button:disabled {
   min-width: 0;
   max-width: 520px;
 }
+.column:last-child {
+  max-height: 864px;
+}
 .stack,
 .message {
   gap: 4px;
@@ -188,7 +191,7 @@ button:disabled {
   text-align: left;
 }
 .messages {
-  max-height: 590px;
+  min-height: 240px;
   overflow-y: auto;
 }
 .message p {

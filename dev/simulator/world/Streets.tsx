@@ -20,7 +20,7 @@ export const Streets = ({ hasNames }: { hasNames: boolean }): ReactNode => (
         <text x={-62} y={2}>
           High Street
         </text>
-        <text x={-66} y={-20}>
+        <text x={-100} y={-18}>
           Home
         </text>
         <text x={94} y={-18}>

@@ -28,7 +28,7 @@ interface Transmitting {
 }
 
 /** What the app handed to the phone's dialler, share sheet, maps app or settings. */
-export interface Handover {
+interface Handover {
   phone: PhoneId;
   to: string;
   text: string;

@@ -74,7 +74,8 @@ export const createClient = (
     async request(call) {
       const { token } = status.getState();
       const answer = await exchange(call, token);
-      status.setState({ isOnline: answer !== null });
+      // A server that cannot answer leaves the screens just as stale as no network does.
+      status.setState({ isOnline: answer !== null && answer.response.status < 500 });
       if (!answer) throw new CallFailure();
       const { response, json } = answer;
       if (response.status === 401 && token) onTokenRefused(token);

@@ -78,14 +78,14 @@ export interface BackgroundWork {
   onVisibilityChange(listener: (visible: boolean) => void): Stop;
 }
 
-export interface SocketListener {
+interface SocketListener {
   onOpen(): void;
   onMessage(text: string): void;
   /** Called once, also when the socket never opened. */
   onClose(code: number | undefined): void;
 }
 
-export interface Socket {
+interface Socket {
   send(text: string): void;
   close(): void;
 }

@@ -4,6 +4,10 @@ import { CallFailure } from '../api/client';
 export const sentenceFor = (failure: unknown): string =>
   failure instanceof CallFailure ? failure.message : 'This phone could not do that. Try again.';
 
+/** What was asked for is gone, as opposed to out of reach. */
+export const isGone = (failure: unknown): boolean =>
+  failure instanceof CallFailure && failure.isFinal;
+
 /** Submits, and puts a refusal under the field that it names. What was typed stays. */
 export const submitterOf = <Typed extends FieldValues, Clean>(
   form: UseFormReturn<Typed, unknown, Clean>,

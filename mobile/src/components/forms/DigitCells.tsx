@@ -30,6 +30,7 @@ export const DigitCells = ({ label, count, digits, onChange, ...input }: Props):
       value={digits}
       onChangeText={typed => onChange(typed.normalize('NFKC').replace(/\D/g, '').slice(0, count))}
       rootStyle={styles.cells}
+      textInputStyle={styles.unseenInput}
       renderCell={({ index, symbol }) => (
         <View key={index} aria-hidden style={[styles.cell, index === digits.length && styles.next]}>
           <AppText variant="heading" maxFontSizeMultiplier={1.5}>
@@ -43,6 +44,7 @@ export const DigitCells = ({ label, count, digits, onChange, ...input }: Props):
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
+    unseenInput: { color: palette.page },
     cells: { justifyContent: 'center', gap: SPACE.s },
     cell: {
       flex: 1,

@@ -24,6 +24,9 @@ export const NameStep = ({ onNext, ...step }: StepProps): ReactNode => {
 
 export const PinStep = ({ onNext, ...step }: StepProps): ReactNode => {
   const { server } = usePhone();
+  // As the current PIN too, so that a second try works if the first one's reply was lost.
+  const save = (pinHash: string): Promise<void> =>
+    server.send(savePin('pin', { pinHash, currentPinHash: pinHash })).then(onNext);
   return (
     <OnboardingPage
       {...step}
@@ -32,11 +35,7 @@ export const PinStep = ({ onNext, ...step }: StepProps): ReactNode => {
       title="Set your PIN"
       reason="Only these 4 digits can cancel an alarm."
     >
-      <PinSteps
-        asksCurrent={false}
-        asksNew="PIN"
-        onDone={pinHash => server.send(savePin('pin', { pinHash })).then(onNext)}
-      />
+      <PinSteps asksCurrent={false} asksNew="PIN" onDone={save} />
     </OnboardingPage>
   );
 };

@@ -63,7 +63,11 @@ export const WatcherFields = ({
               icon="phone"
               keyboardType="phone-pad"
             />
-            {person && <AppLinkRow person={person} />}
+            {person ? (
+              <AppLinkRow person={person} />
+            ) : (
+              <Hint>Once the place is saved, you can invite them to the app from here.</Hint>
+            )}
             <Button
               kind="plainDanger"
               label="Remove"

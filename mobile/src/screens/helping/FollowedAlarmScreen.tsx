@@ -21,6 +21,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePhone } from '../../hooks/usePhone';
 import { usePolled } from '../../hooks/useServerData';
 import type { ScreenProps } from '../../types/navigation.types';
+import { isGone } from '../../utils/failures';
 
 const ICONS = {
   red: 'notifications-active',
@@ -62,7 +63,7 @@ export const FollowedAlarmScreen = ({ route }: ScreenProps<'FollowedAlarm'>): Re
   const query = usePolled(followedAlarmById(route.params.id));
   const answer = useAction(() => server.send(answerAlarm(route.params.id)));
   const directions = useAction(device.links.showDirections);
-  const alarm = query.data;
+  const alarm = isGone(query.error) ? undefined : query.data;
   const newest = alarm?.status === 'allClear' ? undefined : alarm?.fixes.at(-1);
 
   const footer = (newest || alarm?.canAnswer) && (

@@ -1,7 +1,6 @@
 import { HELPER_GRID_M, isHelping, type HelpRequest, type Point } from '@earshot/protocol';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { CallFailure } from '../../api/client';
 import { helpRequestById } from '../../api/helpRequests';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
@@ -20,6 +19,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePhone } from '../../hooks/usePhone';
 import { usePolled } from '../../hooks/useServerData';
 import type { ScreenProps } from '../../types/navigation.types';
+import { isGone } from '../../utils/failures';
 
 const NO_LONGER_NEEDED = 'Help is no longer needed';
 
@@ -85,9 +85,7 @@ export const HelpRequestScreen = ({ route, navigation }: ScreenProps<'HelpReques
   const query = usePolled(helpRequestById(route.params.id));
   const request = query.data;
   // A request is erased a day after its alarm ends.
-  const isOver = request
-    ? !request.needed
-    : query.error instanceof CallFailure && query.error.isFinal;
+  const isOver = request?.needed === false || isGone(query.error);
   useAnnouncement(isOver ? NO_LONGER_NEEDED : null);
 
   if (isOver || !request) {

@@ -6,7 +6,7 @@ import { retryDelay } from '../retryDelay';
 import { callFor, type QueueReply } from './queuedCalls';
 import { nextBatch, withinBounds, withoutExpired } from './queueRules';
 
-export interface Settlement {
+interface Settlement {
   item: Queued;
   reply?: QueueReply;
   refusal?: CallFailure;
