@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumOptions } from './dev/browser/chromium';
+import { DESKTOP, chromiumOptions } from './dev/browser/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -12,8 +12,7 @@ export default defineConfig({
   use: {
     launchOptions: chromiumOptions(),
     actionTimeout: 20_000,
-    viewport: { width: 1440, height: 900 },
-    timezoneId: 'Europe/London',
+    ...DESKTOP,
     screenshot: 'only-on-failure',
   },
 });

@@ -22,3 +22,5 @@ export const chromiumOptions = (): LaunchOptions => {
     ],
   };
 };
+
+export const DESKTOP = { viewport: { width: 1440, height: 900 }, timezoneId: 'Europe/London' };

@@ -14,6 +14,10 @@ export interface Pages {
   close(): void;
 }
 
+export const buildPages = async (): Promise<void> => {
+  await (await import('vite')).build({ configFile: VITE_CONFIG });
+};
+
 const pageHandler = async (from: 'source' | 'build', server: Server) => {
   if (from === 'build') return (await import('sirv')).default(join(__dirname, '../dist'));
   const vite = await import('vite');
