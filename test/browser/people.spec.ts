@@ -4,7 +4,7 @@ import { expect, test } from './fixtures';
 test('a contact goes from an invitation to the map, by a tap on a closed app', async ({ sim }) => {
   const maya = await sim.open('owner', 'passerBy');
   await maya.openTab('Contacts');
-  await maya.tap('Edit Priya', 'Invite Priya', 'Close');
+  await maya.tap('Edit Priya', /^Invite to the app/, 'Close');
 
   const friend = await sim.pickUp('passerBy');
   await sim.messages('Share sheet').getByRole('button').click();
@@ -58,7 +58,7 @@ test('a child presses at school, a stranger’s phone hears it, and the parent i
   await parent.tap('Save');
   await expect(parent.text('Choose Yes or No.')).toBeVisible();
   await parent.choose('No');
-  await parent.tap('Save', 'Add my number');
+  await parent.tap('Save');
   await parent.fill({ 'Phone number': '07700 900050' });
   await parent.tap('Save');
   await expect(parent.text('Carried by Leo')).toBeVisible();

@@ -63,8 +63,11 @@ export const TOURS = {
     await maya.tap('Back');
     await see('Discard your changes?');
     await maya.tap('Keep editing', 'Save');
-    await see('Get the text yourself?');
-    await maya.tap('Not now');
+    await see('Get its text yourself?');
+    await maya.fill({ 'Phone number': '0' });
+    await maya.tap('Cancel');
+    await see('Discard your changes?');
+    await maya.tap('Discard');
     await see('Scanning for buttons nearby');
     await maya.openTab('Contacts');
     await see('4 of 6');

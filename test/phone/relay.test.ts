@@ -141,6 +141,25 @@ describe('the queue', () => {
     expect(phone.disk.get('queue')).not.toContain('AB12CD34EF56');
   });
 
+  test('an iPhone stays awake for as long as an alarm waits to be sent', async () => {
+    let watches = 0;
+    const watch = () => ++watches && (() => watches--);
+    const phone = await street.strangersPhone(device => ({
+      ...device,
+      platform: 'ios',
+      locator: { ...device.locator, watch },
+    }));
+    phone.set({ isAirplaneMode: true });
+    await street.press({ isTest: true });
+    expect(watches).toBe(0);
+    await street.press();
+    expect(watches).toBe(1);
+
+    phone.set({ isAirplaneMode: false });
+    await street.wait(SECOND);
+    expect(watches).toBe(0);
+  });
+
   test('a full disk does not stop an alarm', async () => {
     await street.strangersPhone(device => ({
       ...device,

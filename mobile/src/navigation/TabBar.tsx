@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon, type IconName } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
@@ -16,6 +16,8 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 
 export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactNode => {
   const styles = useStyles(createStyles);
+  // VoiceOver has no word for a tab.
+  const role = Platform.OS === 'ios' ? 'button' : 'tab';
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
@@ -24,7 +26,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <Touchable
             key={key}
-            role="tab"
+            role={role}
             aria-selected={isActive}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}

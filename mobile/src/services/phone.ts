@@ -12,6 +12,7 @@ import { keepOfflineCopy } from './offlineCopy';
 import { startPlaceWatch, watchedPlaces, type PlaceWatch } from './places/placeWatchService';
 import { startPush } from './push/pushService';
 import { createSendQueue } from './queue/queueService';
+import { stayAwakeForAlarms } from './queue/stayAwakeForAlarms';
 import { watchReadiness, type Readiness } from './readinessService';
 import { isRelaying, startRelay } from './relay/relayService';
 import { createSession, type Session } from './sessionService';
@@ -47,6 +48,7 @@ export const startPhone = async (device: Device): Promise<Phone> => {
 
   const session: Session = createSession(base);
   const queue = createSendQueue(base);
+  stayAwakeForAlarms(base);
   const surroundings = createSurroundings(base);
   const ownPosition = createOwnPosition(base, queue, surroundings);
   const ownAlarms = createOwnAlarmService(base, { queue, surroundings, ownPosition });

@@ -1,9 +1,9 @@
 import { LIMITS } from '@earshot/protocol';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { myAccount } from '../../api/account';
 import { myContacts } from '../../api/contacts';
 import { useKnown } from '../../hooks/useServerData';
-import { Dialog } from '../common/Dialog';
+import { Banner } from '../common/Banner';
 import { ContactSheet } from '../contacts/ContactSheet';
 
 export const useLacksOwnNumber = (): boolean => {
@@ -14,22 +14,19 @@ export const useLacksOwnNumber = (): boolean => {
 /** A push may not reach a sleeping phone, so a parent should be among those who are texted. */
 export const OwnNumberOffer = ({ onDone }: { onDone(): void }): ReactNode => {
   const account = useKnown(myAccount).data;
-  const [isAccepted, setAccepted] = useState(false);
   const myself = {
     name: account?.displayName,
     phoneE164: account?.phone ?? undefined,
     isOwnNumber: true,
   };
-  return isAccepted ? (
-    <ContactSheet contact={myself} onClose={onDone} />
-  ) : (
-    <Dialog
-      icon="sms"
-      title="Get the text yourself?"
-      message="Add your own number as a contact. A text reaches you even when a notification does not."
-      closeLabel="Not now"
-      onClose={onDone}
-      confirm={{ label: 'Add my number', onPress: () => setAccepted(true) }}
-    />
+  return (
+    <ContactSheet contact={myself} onClose={onDone}>
+      <Banner
+        tone="blue"
+        icon="sms"
+        title="Button saved. Get its text yourself?"
+        message="Add your own number. A text reaches you even when a notification does not."
+      />
+    </ContactSheet>
   );
 };

@@ -21,7 +21,11 @@ export const Dialog = ({
   const styles = useStyles(createStyles);
   return (
     <Overlay title={message.title} onClose={onClose}>
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.dialog}
+        contentContainerStyle={styles.content}
+      >
         <BigMessage {...message}>
           <Line wrap gap="s">
             <Button inLine kind="outlined" label={closeLabel} onPress={onClose} />

@@ -17,7 +17,7 @@ export const Column = ({
 }: Props & { centred?: boolean }): ReactNode => (
   <View
     {...rest}
-    style={[gap && { gap: SPACE[gap] }, fill && styles.fill, centred && styles.centred, style]}
+    style={[gap && gaps[gap], fill && styles.fill, centred && styles.centred, style]}
   />
 );
 
@@ -35,6 +35,10 @@ export const Middle = ({ children }: { children: ReactNode }): ReactNode => (
   <Column gap="m" centred style={styles.middle}>
     {children}
   </Column>
+);
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),
 );
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode, Ref } from 'react';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStatus } from '../../hooks/usePhone';
@@ -18,7 +18,7 @@ interface Props {
   explainsOffline?: boolean;
   /** Stays in view, above the keyboard too. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scroll?: Pick<ComponentPropsWithRef<typeof ScrollView>, 'ref' | 'scrollEnabled'>;
   children: ReactNode;
 }
 
@@ -28,7 +28,7 @@ export const ScreenFrame = ({
   headerAction,
   explainsOffline,
   footer,
-  scrollRef,
+  scroll,
   children,
 }: Props): ReactNode => {
   const styles = useStyles(createStyles);
@@ -63,7 +63,7 @@ export const ScreenFrame = ({
         </Line>
       )}
       <ScrollView
-        ref={scrollRef}
+        {...scroll}
         tabIndex={0}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"

@@ -27,7 +27,7 @@ export const Sheet = ({ title, onClose, hasChanges, save, children }: Props): Re
   return (
     <Overlay title={title} onClose={close}>
       <Column fill onStartShouldSetResponder={() => true} onResponderRelease={close} />
-      <View style={[styles.sheet, { paddingBottom }]}>
+      <View style={[styles.sheet, isAsking && styles.putAway, { paddingBottom }]}>
         <Line style={styles.header}>
           <AppText variant="header" role="heading">
             {title}
@@ -58,6 +58,7 @@ const createStyles = (palette: Palette) =>
       borderTopLeftRadius: RADIUS.sheet,
       borderTopRightRadius: RADIUS.sheet,
     },
+    putAway: { display: 'none' },
     header: {
       minHeight: SIZE.header,
       justifyContent: 'space-between',

@@ -40,16 +40,9 @@ export const AppLinkRow = ({
   ) : (
     <Row
       icon="add-link"
-      title="Do they have Earshot?"
-      detail="They then get a notification as well as the text"
-    >
-      <Button
-        kind="plain"
-        label="Invite"
-        spokenLabel={`Invite ${person.name}`}
-        onPress={invite.run}
-        isBusy={invite.isBusy}
-      />
-    </Row>
+      title="Invite to the app"
+      detail="For a notification as well as the text"
+      onPress={invite.run}
+    />
   );
 };

@@ -21,9 +21,11 @@ interface Props {
   /** With no id, it only fills the form of a new contact. */
   contact?: Partial<Contact>;
   onClose(): void;
+  /** Goes above the fields. */
+  children?: ReactNode;
 }
 
-export const ContactSheet = ({ contact = {}, onClose }: Props): ReactNode => {
+export const ContactSheet = ({ contact = {}, onClose, children }: Props): ReactNode => {
   const { server } = usePhone();
   const { id, name = '', phoneE164 = '', isOwnNumber = false, appLink = null } = contact;
   const number = phoneNumberSchema(useKnown(myAccount).data?.regionCode);
@@ -42,6 +44,7 @@ export const ContactSheet = ({ contact = {}, onClose }: Props): ReactNode => {
       hasChanges={formState.isDirty}
       save={{ onPress: submit, isBusy: formState.isSubmitting }}
     >
+      {children}
       <FormField
         control={control}
         name="name"

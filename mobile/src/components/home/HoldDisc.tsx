@@ -9,7 +9,7 @@ import { Dialog } from '../common/Dialog';
 
 const TICK_BUZZ_MS = 80;
 
-export const HoldDisc = (): ReactNode => {
+export const HoldDisc = ({ onHeldChange }: { onHeldChange(isHeld: boolean): void }): ReactNode => {
   const styles = useStyles(createStyles);
   const { device, ownAlarms } = usePhone();
   const size = Math.min(useWindowDimensions().width / 2, 240);
@@ -21,12 +21,14 @@ export const HoldDisc = (): ReactNode => {
   const letGo = (): void => {
     hold.current?.stop();
     setSecondsLeft(null);
+    onHeldChange(false);
   };
   useEffect(() => () => hold.current?.stop(), []);
 
   const startHolding = (): void => {
     letGo();
     wasHeld.current = true;
+    onHeldChange(true);
     let left = DURATIONS.hold / SECOND;
     const tick = (): void => {
       if (left === 0) {
@@ -59,7 +61,6 @@ export const HoldDisc = (): ReactNode => {
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={() => setConfirming(true)}
         android_disableSound
-        // A shaking hand must not turn the hold into a scroll.
         cancelable={false}
         pressRetentionOffset={size / 2}
         onPressIn={startHolding}

@@ -7,7 +7,7 @@ import { Row, SwitchRow } from '../common/Row';
 export const RADIO_WORDING: Record<Status['radio'], string> = {
   scanning: 'Scanning for buttons nearby',
   starting: 'Starting…',
-  off: 'Off. This phone hears no buttons, not even yours.',
+  off: 'Off. This phone hears no buttons, not even yours, and may get no notifications.',
   bluetoothOff: 'Not scanning: Bluetooth is off',
   locationOff: 'Not scanning: location is off',
   unauthorized: 'Not scanning: a permission is missing',

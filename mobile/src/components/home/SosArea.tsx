@@ -1,5 +1,5 @@
 import { countOf, listOf } from '@earshot/protocol';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { myAccount } from '../../api/account';
 import { myContacts } from '../../api/contacts';
@@ -10,7 +10,7 @@ import { Hint } from '../common/Hint';
 import { Column } from '../common/Layout';
 import { HoldDisc } from './HoldDisc';
 
-export const SosArea = (): ReactNode => {
+export const SosArea = (disc: ComponentProps<typeof HoldDisc>): ReactNode => {
   const contacts = usePolled(myContacts).data?.filter(getsOwnersAlarm);
   const hasPolice = Boolean(useKnown(myAccount).data?.policeNumber);
   const told = [
@@ -21,7 +21,7 @@ export const SosArea = (): ReactNode => {
   if (contacts && told.length === 0) return null;
   return (
     <Column centred gap="m" style={styles.area}>
-      <HoldDisc />
+      <HoldDisc {...disc} />
       <Hint centred>Hold for 3 seconds to alert {listOf(told) || 'your contacts'}.</Hint>
     </Column>
   );

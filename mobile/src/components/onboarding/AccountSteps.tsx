@@ -48,7 +48,7 @@ export const HelperStep = ({ onNext, ...step }: StepProps): ReactNode => {
       {...step}
       icon="volunteer-activism"
       title="Help people nearby?"
-      reason="When someone within 1 km raises an alarm, Earshot can ask you to come. You can always decline. Your phone gives its location only when an alarm is in your area."
+      reason="When someone within 1 km raises an alarm, Earshot can ask you to come, if it is running. You can always decline. Your phone gives its location only when an alarm is in your area."
     >
       <Button label="Yes, ask me" onPress={optIn.run} isBusy={optIn.isBusy} />
       <Button kind="plain" label="Not now" onPress={onNext} />

@@ -46,6 +46,6 @@ export const NotificationsStep = (step: StepProps): ReactNode => (
     permission="notifications"
     icon="notifications-active"
     title="Know at once"
-    reason="You get 10 seconds to cancel a press that was a mistake, and you hear straight away when someone needs you."
+    reason="A notification gives you time to cancel a press that was a mistake, and tells you when someone needs you. Earshot must be running to get one, so alarms always go by text too."
   />
 );

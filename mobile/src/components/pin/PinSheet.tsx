@@ -21,7 +21,7 @@ export const PinSheet = ({
 }: PinSheetProps): ReactNode => (
   <Sheet title={title} onClose={onClose}>
     <AppText ink="muted">{message}</AppText>
-    <PinSteps {...steps} onDone={(...hashes) => onDone(...hashes).then(onClose)} />
+    <PinSteps key={title} {...steps} onDone={(...hashes) => onDone(...hashes).then(onClose)} />
     {children}
   </Sheet>
 );

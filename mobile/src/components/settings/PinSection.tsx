@@ -70,7 +70,6 @@ export const PinSection = ({ account }: { account: Account }): ReactNode => {
       {task === 'forgotten' && <ForgottenPinSheet account={account} onClose={close} />}
       {task && task !== 'forgotten' && (
         <PinSheet
-          key={task.title}
           {...task}
           onClose={close}
           onDone={(...hashes) =>

@@ -25,7 +25,7 @@ export const ContactsScreen = (): ReactNode => {
   const isFull = (contacts?.length ?? 0) >= LIMITS.contacts;
 
   return (
-    <ScreenFrame isTab title="Contacts" scrollRef={scrollRef}>
+    <ScreenFrame isTab title="Contacts" scroll={{ ref: scrollRef }}>
       <Button
         icon="person-add"
         label="Add contact"

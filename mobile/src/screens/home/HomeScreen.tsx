@@ -1,6 +1,6 @@
 import { LIMITS } from '@earshot/protocol';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { myButtons } from '../../api/buttons';
 import { ButtonCard } from '../../components/buttons/ButtonCard';
 import { Button } from '../../components/common/Button';
@@ -23,11 +23,14 @@ export const HomeScreen = (): ReactNode => {
   const navigation = useNavigation();
   const buttons = usePolled(myButtons);
   const count = buttons.data?.length;
+  // A shaking hand must not turn the hold into a scroll.
+  const [isSosHeld, setSosHeld] = useState(false);
 
   return (
     <ScreenFrame
       isTab
       title="Earshot"
+      scroll={{ scrollEnabled: !isSosHeld }}
       headerAction={
         <IconButton icon="history" label="History" onPress={() => navigation.navigate('History')} />
       }
@@ -35,7 +38,7 @@ export const HomeScreen = (): ReactNode => {
       <PermissionBanner />
       <OwnAlarmCards />
       <OthersAlarmCards />
-      <SosArea />
+      <SosArea onHeldChange={setSosHeld} />
       <CoverageCard />
       <TravellingButtonBanner />
       <PinResetBanner />
