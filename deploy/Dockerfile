@@ -19,4 +19,5 @@ USER node
 EXPOSE 3000
 HEALTHCHECK --interval=10s --timeout=5s --start-period=30s \
   CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT || 3000}/health`).then(reply => process.exit(reply.ok ? 0 : 1))"]
-CMD ["node", "--enable-source-maps", "dist/main.js"]
+# With no ceiling, V8 lets garbage pile up to several times what is in use.
+CMD ["node", "--enable-source-maps", "--max-old-space-size=1024", "dist/main.js"]

@@ -99,6 +99,6 @@ const laneJobs = (context: Context, lane: Lane, mostInFlight: number, send: Send
 /** Delivery is at least once: a crash may repeat a message, and can never lose one. */
 export const deliveryJobs = (context: Context): Job[] => [
   ...laneJobs(context, 'alarm', 200, sendText),
-  ...laneJobs(context, 'notice', 50, sendText),
+  ...laneJobs(context, 'notice', 100, sendText),
   ...laneJobs(context, 'push', 500, sendPush),
 ];
