@@ -2,7 +2,7 @@ import type { Clock } from '@earshot/protocol';
 import type { Mail, MailSender } from '../../server/src/mail/mailSender';
 import type { Sms, SmsOutcome, SmsSender } from '../../server/src/sms/smsSender';
 
-export interface RecordedText extends Sms {
+interface RecordedText extends Sms {
   at: number;
   outcome?: SmsOutcome;
 }

@@ -169,6 +169,13 @@ describe('the outbox', () => {
     expect(server.told()).toEqual(['0 needs help: Gran', '0 arrived: Gran']);
   });
 
+  test('a text that is still with a slow gateway cannot be claimed by another process', async () => {
+    const { server } = await pressWithGateway(never);
+    await server.at(29);
+    const elsewhere = { now: server.context.now(), most: 1, heldIds: [] };
+    expect(await claimerFor('alarm')(server.db, elsewhere)).toEqual([]);
+  });
+
   test('a text claimed by a process that died goes after 5 s, with all its retries left', async () => {
     const { server, owner } = await usualCase();
     server.sms.outcomeFor = () => 'failed';

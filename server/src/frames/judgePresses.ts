@@ -11,7 +11,7 @@ export interface Signal {
   observation: Observation;
 }
 
-export interface OpenIncident {
+interface OpenIncident {
   id: string;
   /** By the duress PIN. */
   isHidden: boolean;

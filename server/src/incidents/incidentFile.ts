@@ -16,7 +16,7 @@ export interface Recipient extends Addressee, Pick<RecipientsTable, 'id' | 'role
   token: string;
 }
 
-interface StoredFile extends Selectable<IncidentsTable> {
+interface IncidentRecord extends Selectable<IncidentsTable> {
   timeZone: string;
   ownerRegion: string | null;
   fix: TrailFix | null;
@@ -28,7 +28,7 @@ interface StoredFile extends Selectable<IncidentsTable> {
 }
 
 /** A locked incident with all that its rules need. They change it, and `saveFiles` stores it. */
-export interface IncidentFile extends StoredFile {
+export interface IncidentFile extends IncidentRecord {
   now: Date;
   publicUrl: string;
   /** The gateway forwards replies, so a text may ask for one. */
@@ -39,7 +39,7 @@ export interface IncidentFile extends StoredFile {
   probe?: Probe;
 }
 
-const selectFiles = prepared<{ ids: string[] }, StoredFile>(
+const selectFiles = prepared<{ ids: string[] }, IncidentRecord>(
   ({ ids }) => sql`
     select i.*, u.time_zone, u.region_code as owner_region,
       ${newestFix} as fix, ${currentFloorHint} as current_hint,
