@@ -67,6 +67,9 @@ p + p {
   height: 320px;
 }
 .state {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
   margin-bottom: 8px;
   font-size: 0.875rem;
 }

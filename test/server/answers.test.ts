@@ -74,6 +74,24 @@ describe('"I’m on it"', () => {
     expect((await server.hearReply(SAM, 'OK', '')).status).toBe(404);
   });
 
+  test('an OK still answers the alarm when a place notice has come since', async () => {
+    const { server, owner } = await activeAlarm();
+    const watchers = [{ name: 'Sam', phoneE164: SAM }];
+    const place = await owner.post('/places', {
+      name: 'Home',
+      kind: 'wifi',
+      ssid: 'Home',
+      watchers,
+    });
+    const event = { id: randomUUID(), type: 'arrived', at: timeAt(10), sentAt: timeAt(10) };
+    await owner.post(`/places/${place.body.id}/events`, event);
+    await server.at(20);
+    expect(server.textsTo(SAM).at(-1)).toContain('arrived');
+
+    await server.hearReply(SAM, 'OK');
+    expect(await answersOf(owner)).toHaveLength(1);
+  });
+
   test('counts only from a contact, and only while the alarm is on', async () => {
     const { server, owner } = await activeAlarm();
     await server.hearReply(POLICE, 'OK');

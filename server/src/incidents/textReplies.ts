@@ -1,7 +1,11 @@
 import { toE164 } from '@earshot/protocol';
+import { sql } from 'kysely';
 import type { Context } from '../core/context';
 import { lastTextTo, startTexts, stopTextsLike } from '../notifications/textStops';
 import { recordAnswer } from './answers';
+
+// An "arrived at school" that comes between an alarm and its OK must not swallow the answer.
+const isAboutAnIncident = sql<boolean>`recipient_id is not null`;
 
 /**
  * Only OK, STOP and START, alone, mean anything. Phones reply by themselves ("I'm driving"), and
@@ -21,7 +25,7 @@ export const hearTextReply = async (
     .toUpperCase();
   if (word === 'START') return startTexts(context.db, phone);
 
-  const last = await lastTextTo(context.db, phone);
+  const last = await lastTextTo(context.db, phone, word === 'STOP' ? undefined : isAboutAnIncident);
   if (last && word === 'STOP') await stopTextsLike(context.db, phone, last);
   if (last?.recipientId && (word === 'OK' || word === 'OKAY')) {
     await recordAnswer(context, last.recipientId);

@@ -19,8 +19,12 @@ export interface LastText {
   subject: TextSubject;
 }
 
-/** A reply is taken to be about the last text that the number got. */
-export const lastTextTo = (db: Database, phone: string): Promise<LastText | undefined> =>
+/** The last text that the number got, of those `among`. */
+export const lastTextTo = (
+  db: Database,
+  phone: string,
+  among = sql<boolean>`true`,
+): Promise<LastText | undefined> =>
   db
     .selectFrom('notifications')
     .select(['ownerId', 'recipientId', subject.as('subject')])
@@ -29,6 +33,7 @@ export const lastTextTo = (db: Database, phone: string): Promise<LastText | unde
     .where('triedAt', 'is not', null)
     .where('status', '<>', 'failed')
     .where('stopped', '=', false)
+    .where(among)
     .orderBy('triedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(1)
