@@ -1,6 +1,11 @@
 /** Ends a timer or a subscription. */
 export type Stop = () => void;
 
+export const stopAll =
+  (stops: Stop[]): Stop =>
+  () =>
+    stops.forEach(stop => stop());
+
 /** All time comes from here, so that tests and the simulator can move it. */
 export interface Clock {
   /** Milliseconds since 1970. */

@@ -8,12 +8,12 @@ import { useClock } from './useClock';
 
 export const ButtonPanel = ({ name }: { name: ButtonName }): ReactNode => {
   const { world, clock } = window.simulator;
-  const state = useWorld();
+  const positions = useWorld('positions');
   const { label, buttonId } = BUTTONS[name];
-  const { until, isTest, batteryPct } = state.buttons[name];
+  const { until, isTest, batteryPct } = useWorld('buttons')[name];
   const secondsLeft = Math.ceil((until - useClock()) / SECOND);
   const inRange = PHONE_IDS.filter(
-    phone => state.handsets[phone].isOn && metresApart(state, phone, name) <= RANGE_M.button,
+    phone => metresApart({ positions }, phone, name) <= RANGE_M.button,
   );
 
   const [isHeld, setHeld] = useState(false);

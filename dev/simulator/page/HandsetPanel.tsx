@@ -30,7 +30,9 @@ const TONES: Record<Notice['tone'], string> = {
 
 export const HandsetPanel = (): ReactNode => {
   const { world } = window.simulator;
-  const { handsets, inHand, isSmallScreen } = useWorld();
+  const handsets = useWorld('handsets');
+  const inHand = useWorld('inHand');
+  const isSmallScreen = useWorld('isSmallScreen');
   const handset = handsets[inHand];
   const change = (to: Partial<Handset>): void => changeHandset(world, inHand, to);
   const tap = (notice: Notice): void =>

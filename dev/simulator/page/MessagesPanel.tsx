@@ -43,7 +43,7 @@ const ReplyForm = ({ from }: { from: string }): ReactNode => {
 };
 
 const MessageCard = ({ heading, text, at, outcome, number }: Message): ReactNode => {
-  const { inHand } = useWorld();
+  const inHand = useWorld('inHand');
   const link = parseAppLink(text.replace(/\S+\/auth\/link\//, appLink('sign-in', '')));
   return (
     <article className="message" aria-label={heading}>
@@ -90,7 +90,7 @@ export const MessagesPanel = (): ReactNode => {
   const messages: Message[] = [
     ...texts.map(text => ({ ...text, heading: `Text to ${nameOf(text.to)}`, number: text.to })),
     ...mails.map(mail => ({ ...mail, heading: `Mail to ${mail.to}` })),
-    ...useWorld().handovers.map(handover => ({
+    ...useWorld('handovers').map(handover => ({
       ...handover,
       heading: `${handover.to}, on ${PHONES[handover.phone].label}’s phone`,
     })),

@@ -4,7 +4,9 @@ import { useWorld } from './simulator';
 
 /** Every phone that is on runs the app. Only the one in hand is seen. */
 export const PhoneFrames = (): ReactNode => {
-  const { handsets, inHand, isSmallScreen } = useWorld();
+  const handsets = useWorld('handsets');
+  const inHand = useWorld('inHand');
+  const isSmallScreen = useWorld('isSmallScreen');
   const { isOn, buzzes } = handsets[inHand];
   return (
     <section className="handset" data-small={isSmallScreen} aria-label="Phone">

@@ -22,7 +22,8 @@ const kindOf = (thing: (typeof THINGS)[ThingId]): keyof typeof RANGE_M | 'phone'
 
 /** One that is out of view waits at the edge, with its distance. */
 export const PlanMarker = ({ id, zoom, view, onGrab }: Props): ReactNode => {
-  const { positions, inHand } = useWorld();
+  const positions = useWorld('positions');
+  const inHand = useWorld('inHand');
   const { east, north } = positions[id];
   const kind = kindOf(THINGS[id]);
   const shrink = Math.max(

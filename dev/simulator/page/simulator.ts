@@ -63,7 +63,8 @@ export const startSimulator = async (): Promise<Simulator> => {
       .then(
         state => {
           if (state.runId !== first.runId) return location.reload();
-          control.setState(state, true);
+          if (JSON.stringify(state) !== JSON.stringify(control.getState()))
+            control.setState(state, true);
           clock.set(state.clock);
         },
         () => control.setState({ isServerDown: true }),
@@ -103,7 +104,8 @@ export const startSimulator = async (): Promise<Simulator> => {
   };
 };
 
-export const useWorld = (): WorldState => useStore(window.simulator.world);
+export const useWorld = <Field extends keyof WorldState>(field: Field): WorldState[Field] =>
+  useStore(window.simulator.world, state => state[field]);
 
 export const useControl = (): ReturnType<Simulator['control']['getState']> =>
   useStore(window.simulator.control);

@@ -1,4 +1,4 @@
-import { formatCoordinates, type Stop } from '@earshot/protocol';
+import { formatCoordinates, stopAll, type Stop } from '@earshot/protocol';
 import type { Device, PermissionName } from '../../../mobile/src/types/device.types';
 import { PHONES } from '../world/cast';
 import type { RunningPhone } from './runningPhone';
@@ -83,7 +83,7 @@ export const simulateDevice = (
           () => [false, phone.isInHand()].forEach(isVisible => listener(isVisible)),
         );
         const stopHand = phone.watch(phone.isInHand, listener);
-        return () => [stopPermissions(), stopHand()];
+        return stopAll([stopPermissions, stopHand]);
       },
     },
     keychain: {

@@ -1,4 +1,4 @@
-import { SECOND, TEST_FLAG, encodeFrame, pointAt, repeatEvery, type Stop } from '@earshot/protocol';
+import { SECOND, TEST_FLAG, encodeFrame, pointAt, repeatEvery, stopAll } from '@earshot/protocol';
 import type { Device, RadioState, TimedFix } from '../../../mobile/src/types/device.types';
 import {
   BUTTONS,
@@ -12,11 +12,6 @@ import { metresApart } from '../world/worldStore';
 import type { RunningPhone } from './runningPhone';
 
 const ACCURACY_M = 8;
-
-const stopAll =
-  (stops: Stop[]): Stop =>
-  () =>
-    stops.forEach(stop => stop());
 
 /** What a phone at its spot on the plan would hear and measure. */
 export const simulateSensors = (

@@ -103,5 +103,9 @@ export const pressButton = (world: World, name: ButtonName, now: number, isTest 
 export const moveThing = (world: World, id: ThingId, to: Offset): void =>
   world.setState(({ positions }) => ({ positions: { ...positions, [id]: to } }));
 
-export const metresApart = ({ positions }: WorldState, a: ThingId, b: ThingId): number =>
+export const metresApart = (
+  { positions }: Pick<WorldState, 'positions'>,
+  a: ThingId,
+  b: ThingId,
+): number =>
   Math.hypot(positions[a].east - positions[b].east, positions[a].north - positions[b].north);

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/common/AppText';
 import { Icon, type IconName } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
@@ -14,7 +15,11 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Settings: 'settings',
 };
 
-export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactNode => {
+export const TabBar = ({
+  state,
+  navigation,
+}: Pick<BottomTabBarProps, 'state' | 'navigation'>): ReactNode => {
+  const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
   // VoiceOver has no word for a tab.
   const role = Platform.OS === 'ios' ? 'button' : 'tab';

@@ -1,4 +1,4 @@
-import { MINUTE, isRegionCode, repeatEvery } from '@earshot/protocol';
+import { MINUTE, isRegionCode, repeatEvery, stopAll } from '@earshot/protocol';
 import { changeAccount, myAccount } from '../api/account';
 import type { PhoneBase } from '../types/phone.types';
 import { KEPT_OFFLINE } from './offlineCopy';
@@ -46,7 +46,7 @@ export const keepAccountInSync = (base: PhoneBase): void => {
           wasOnline = isOnline;
         }),
       ];
-      return () => stops.forEach(stop => stop());
+      return stopAll(stops);
     },
   );
 };

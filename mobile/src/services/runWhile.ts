@@ -1,7 +1,7 @@
-import type { Stop } from '@earshot/protocol';
+import { stopAll, type Stop } from '@earshot/protocol';
 
 interface Source {
-  subscribe(listener: () => void): unknown;
+  subscribe(listener: () => void): Stop;
 }
 
 /** Keeps `start` running while `wanted` is truthy, and starts it afresh when that value changes. */
@@ -9,7 +9,7 @@ export const runWhile = <Key extends string | boolean>(
   sources: Source[],
   wanted: () => Key | false | null | undefined,
   start: (key: Key) => Stop,
-): void => {
+): Stop => {
   let running: Key | false = false;
   let stop: Stop | undefined;
   let isSwitching = false;
@@ -29,6 +29,7 @@ export const runWhile = <Key extends string | boolean>(
     }
   };
 
-  for (const source of sources) source.subscribe(review);
+  const subscriptions = sources.map(source => source.subscribe(review));
   review();
+  return stopAll([...subscriptions, () => stop?.()]);
 };

@@ -1,14 +1,25 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { SOLID, TYPE, usePalette, type Palette, type Tone } from '../../theme';
+import { SOLID, TYPE, useStyles, type Palette } from '../../theme';
 
-export type Ink =
-  Tone | 'text' | 'muted' | 'mutedOnTint' | 'primary' | 'onPrimary' | 'white' | 'onHero';
+const inkColors = ({ tints, text, muted, mutedOnTint, primary, onPrimary }: Palette) => ({
+  text,
+  muted,
+  mutedOnTint,
+  primary,
+  onPrimary,
+  white: SOLID.white,
+  onHero: SOLID.onHero,
+  blue: tints.blue.ink,
+  red: tints.red.ink,
+  green: tints.green.ink,
+  amber: tints.amber.ink,
+  grey: tints.grey.ink,
+});
 
-export const inkColor = (palette: Palette, ink: Ink): string => {
-  if (ink === 'white' || ink === 'onHero') return SOLID[ink];
-  return ink in palette.tints ? palette.tints[ink as Tone].ink : palette[ink as 'text'];
-};
+export type Ink = keyof ReturnType<typeof inkColors>;
+
+export const inkColor = (palette: Palette, ink: Ink): string => inkColors(palette)[ink];
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
@@ -26,16 +37,22 @@ export const AppText = ({
   <Text
     {...rest}
     style={[
-      TYPE[variant],
+      styles[variant],
       centred ? styles.centred : styles.left,
-      { color: inkColor(usePalette(), ink) },
+      useStyles(createInks)[ink],
       style,
     ]}
   />
 );
 
-// Without an alignment, a right-to-left name would jump to the far side of its card.
+const createInks = (palette: Palette) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(inkColors(palette)).map(([ink, color]) => [ink, { color }])),
+  );
+
 const styles = StyleSheet.create({
+  ...TYPE,
+  // Without an alignment, a right-to-left name would jump to the far side of its card.
   left: { textAlign: 'left', flexShrink: 1, maxWidth: '100%' },
   centred: { textAlign: 'center', flexShrink: 1, maxWidth: '100%' },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
@@ -19,10 +20,12 @@ const PASTE_LENGTH = 200;
 
 export const DigitCells = ({ label, count, digits, onChange, ...input }: Props): ReactNode => {
   const styles = useStyles(createStyles);
+  const isInView = useIsFocused();
   return (
     <CodeField
+      key={String(isInView)}
       {...input}
-      autoFocus
+      autoFocus={isInView}
       aria-label={label}
       keyboardType="number-pad"
       cellCount={count}

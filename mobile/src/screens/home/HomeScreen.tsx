@@ -17,6 +17,7 @@ import { RelayRows } from '../../components/home/RelayRows';
 import { SosArea } from '../../components/home/SosArea';
 import { TravellingButtonBanner } from '../../components/home/TravellingButtonBanner';
 import { PinResetBanner } from '../../components/pin/PinResetBanner';
+import { useScreenfulFirst } from '../../hooks/useScreenfulFirst';
 import { usePolled } from '../../hooks/useServerData';
 
 export const HomeScreen = (): ReactNode => {
@@ -43,9 +44,9 @@ export const HomeScreen = (): ReactNode => {
       <TravellingButtonBanner />
       <PinResetBanner />
       <Section title="Your buttons">
-        {buttons.data?.map(button => <ButtonCard key={button.id} button={button} />) ?? (
-          <Loading query={buttons} />
-        )}
+        {useScreenfulFirst(buttons.data)?.map(button => (
+          <ButtonCard key={button.id} button={button} />
+        )) ?? <Loading query={buttons} />}
         {count === 0 && (
           <Hint>
             A button raises the alarm when your phone is out of reach. Add one with the code on its

@@ -9,6 +9,7 @@ import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { IncidentCard } from '../../components/incidents/IncidentCard';
 import { usePhone } from '../../hooks/usePhone';
 import { useRepeatOnScreen } from '../../hooks/useRepeatOnScreen';
+import { useScreenfulFirst } from '../../hooks/useScreenfulFirst';
 
 export const HistoryScreen = (): ReactNode => {
   const { client } = usePhone();
@@ -20,7 +21,7 @@ export const HistoryScreen = (): ReactNode => {
     getNextPageParam: page => page[LIMITS.incidentsPerPage - 1]?.id,
   });
   useRepeatOnScreen(MINUTE, () => void history.refetch({ cancelRefetch: false }));
-  const incidents = history.data?.pages.flat();
+  const incidents = useScreenfulFirst(history.data?.pages.flat());
 
   return (
     <ScreenFrame title="History">

@@ -45,7 +45,9 @@ export const IncidentScreen = ({ route }: ScreenProps<'Incident'>): ReactNode =>
     return <ActiveIncident incident={incident} onCancel={showPad} />;
   }
 
+  const awaitsAPress = !route.params.id && !route.params.press;
   const aboveThePad = (): ReactNode => {
+    if (awaitsAPress) return null;
     if (incident?.state === 'pending') return <Pending incident={incident} />;
     if (incident) {
       return (
@@ -75,7 +77,11 @@ export const IncidentScreen = ({ route }: ScreenProps<'Incident'>): ReactNode =>
     <ScreenFrame
       title="Alarm"
       explainsOffline={!incident}
-      footer={covered.presses.length > 0 && <CancelPad alarm={covered} onTyping={showPad} />}
+      footer={
+        (awaitsAPress || covered.presses.length > 0) && (
+          <CancelPad alarm={covered} onTyping={showPad} />
+        )
+      }
     >
       {aboveThePad()}
     </ScreenFrame>

@@ -13,6 +13,7 @@ import { Section } from '../../components/common/Section';
 import { PlaceCard } from '../../components/places/PlaceCard';
 import { useAction } from '../../hooks/useAction';
 import { usePhone } from '../../hooks/usePhone';
+import { useScreenfulFirst } from '../../hooks/useScreenfulFirst';
 import { usePolled } from '../../hooks/useServerData';
 
 export const PlacesScreen = (): ReactNode => {
@@ -20,8 +21,8 @@ export const PlacesScreen = (): ReactNode => {
   const takeOver = useAction(usePhone().placeWatch.takeOver);
   const isWatchedHere = usePolled(myAccount).data?.watchesPlaces !== false;
   const query = usePolled(myPlaces);
-  const places = query.data;
-  const isFull = places?.length === LIMITS.places;
+  const places = useScreenfulFirst(query.data);
+  const isFull = query.data?.length === LIMITS.places;
 
   return (
     <ScreenFrame isTab title="Safe Places">

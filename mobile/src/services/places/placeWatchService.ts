@@ -1,4 +1,12 @@
-import { SECOND, isInSight, matchKey, repeatEvery, toIso, type Place } from '@earshot/protocol';
+import {
+  SECOND,
+  isInSight,
+  matchKey,
+  repeatEvery,
+  stopAll,
+  toIso,
+  type Place,
+} from '@earshot/protocol';
 import { v4 as newId } from 'uuid';
 import { myAccount } from '../../api/account';
 import { myPlaces, watchPlacesHere } from '../../api/places';
@@ -91,7 +99,7 @@ export const startPlaceWatch = (
         repeatEvery(clock, SCAN_EVERY, scan),
       ];
       scan();
-      return () => stops.forEach(stop => stop());
+      return stopAll(stops);
     },
   );
 

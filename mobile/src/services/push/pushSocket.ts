@@ -2,6 +2,7 @@ import {
   DURATIONS,
   SOCKET_SIGNED_OUT,
   repeatEvery,
+  stopAll,
   type PhoneMessage,
   type Stop,
 } from '@earshot/protocol';
@@ -73,5 +74,5 @@ export const holdPushSocket = (device: Device, token: string, listener: Listener
     device.background.onVisibilityChange(connectIfWaiting),
     () => hangUp(),
   ];
-  return () => stops.forEach(stop => stop());
+  return stopAll(stops);
 };
