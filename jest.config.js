@@ -33,7 +33,11 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
       transform: { '\\.[jt]sx?$': ['babel-jest', { configFile: './mobile/babel.config.js' }] },
-      transformIgnorePatterns: ['node_modules/(?!(@?react-native|@react-navigation))'],
+      transformIgnorePatterns: [
+        'node_modules/(?!(@?react-native|@react-navigation|standard-navigation|uuid))',
+      ],
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
     },
   ],
 };

@@ -5,7 +5,7 @@ import { DAY, SECOND } from '@earshot/protocol';
 const LONGEST = 'Wolfeschlegelsteinhausenbergerdorffssohn';
 const RIGHT_TO_LEFT = 'فاطمة الزهراء عبد الرحمن';
 
-const useHardNames = async sim => {
+const giveHardNames = async sim => {
   await sim.api('owner', 'PATCH /me', { displayName: 'Maya Featherstonehaugh-Cholmondeley Shah' });
   await sim.api('owner', 'POST /contacts', { name: LONGEST, phoneE164: '07700 900003' });
   await sim.api('owner', 'POST /contacts', { name: RIGHT_TO_LEFT, phoneE164: '07700 900004' });
@@ -44,7 +44,7 @@ export const TOURS = {
   },
 
   async 'buttons and contacts'(sim, see) {
-    await useHardNames(sim);
+    await giveHardNames(sim);
     const maya = await sim.open('owner');
     await see('Hold for 3 seconds');
     await maya.tap('Test button: Keyring');
@@ -84,7 +84,7 @@ export const TOURS = {
   },
 
   async 'an alarm'(sim, see) {
-    await useHardNames(sim);
+    await giveHardNames(sim);
     const maya = await sim.open('owner', 'contact', 'nearHelper');
     await sim.set('Airplane mode', true);
     await sim.press();
