@@ -12,6 +12,7 @@ export default defineConfig({
   use: {
     launchOptions: chromiumOptions(),
     actionTimeout: 20_000,
+    reducedMotion: 'reduce',
     ...DESKTOP,
     screenshot: 'only-on-failure',
   },

@@ -10,7 +10,7 @@ const LOOKS = [
 
 for (const { colorScheme, ...size } of LOOKS) {
   test.describe(`${colorScheme}, ${size.width} wide`, () => {
-    test.use({ colorScheme, reducedMotion: 'reduce' });
+    test.use({ colorScheme });
 
     for (const [name, tour] of Object.entries(TOURS)) {
       test(`${name}: every screen is accessible and whole`, async ({ sim, page }) => {

@@ -72,3 +72,10 @@
     box-shadow: 0 0 0 12px transparent;
   }
 }
+
+@media (prefers-reduced-motion: reduce) {
+  .buzz,
+  .panic[data-alarm='true'] {
+    animation: none;
+  }
+}
