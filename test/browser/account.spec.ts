@@ -105,6 +105,11 @@ test('contacts are reordered by dragging and by tapping', async ({ sim, page }) 
   await maya.openTab('Contacts');
 
   const handleOf = name => maya.card(name).getByTestId('drag-handle');
+  // The list takes no drag until it has measured its cards and placed each one itself.
+  await maya
+    .card('Priya')
+    .locator('xpath=ancestor::*[position() < 6][contains(@style, "absolute")]')
+    .waitFor();
   await handleOf('Sam').hover();
   const { x, y } = await handleOf('Priya').boundingBox();
   const { width } = await maya.card('Sam').boundingBox();
