@@ -23,6 +23,22 @@ test('an accidental press with no network is taken back by a PIN typed offline',
   await expect(sim.messages('Text to')).toHaveCount(0);
 });
 
+// A remount would repeat the vibration and the announcement, and reset screen reader focus.
+test('the countdown stays mounted when the server confirms the press', async ({ sim }) => {
+  const ownerPhone = await sim.open('owner');
+  const timer = ownerPhone.frame.getByRole('timer');
+  await sim.set('Airplane mode', true);
+  await sim.press();
+  await sim.skip(2 * SECOND);
+  await expect(timer).toHaveText('8');
+  const initialTimerElement = await timer.elementHandle();
+
+  await sim.set('Airplane mode', false);
+  await expect(timer).toHaveText('10');
+
+  expect(await initialTimerElement.evaluate(element => element.isConnected)).toBe(true);
+});
+
 test('the app opens to Home and raises an SOS with no network', async ({ sim }) => {
   const maya = await sim.open('owner');
   await sim.set('Power', false);

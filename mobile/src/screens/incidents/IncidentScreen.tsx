@@ -1,4 +1,4 @@
-import { DURATIONS, isOpen, type Incident } from '@earshot/protocol';
+import { isOpen } from '@earshot/protocol';
 import { useState, type ReactNode } from 'react';
 import { Banner } from '../../components/common/Banner';
 import { BigMessage } from '../../components/common/BigMessage';
@@ -8,29 +8,11 @@ import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { ActiveIncident } from '../../components/incidents/ActiveIncident';
 import { CancelPad } from '../../components/incidents/CancelPad';
 import { ClosedIncident } from '../../components/incidents/ClosedIncident';
-import { Countdown } from '../../components/incidents/Countdown';
-import { NotSent } from '../../components/incidents/NotSent';
 import { OpenDrill } from '../../components/incidents/OpenDrill';
+import { PendingAlarm } from '../../components/incidents/PendingAlarm';
 import { alarmName, assigneeOf } from '../../content/incidents';
 import { useAlarm } from '../../hooks/useAlarm';
-import { usePhoneNow } from '../../hooks/useNow';
-import { useStatus } from '../../hooks/usePhone';
-import { NOT_SENT_AFTER } from '../../services/alarms/ownAlarmService';
-import type { OwnPress } from '../../stores/ownAlarmStore';
 import type { ScreenProps } from '../../types/navigation.types';
-
-const BeforeTheServer = ({ press }: { press: OwnPress }): ReactNode => {
-  const isLate = usePhoneNow() - press.heardAt >= NOT_SENT_AFTER && press.stage === 'queued';
-  if (isLate || press.stage === 'ignored') return <NotSent press={press} />;
-  return <Countdown endsAt={press.heardAt + DURATIONS.cancelWindow} assignee={press.assignee} />;
-};
-
-const Pending = ({ incident }: { incident: Incident }): ReactNode => (
-  <Countdown
-    endsAt={Date.parse(incident.activatesAt) - useStatus('clockOffset')}
-    assignee={assigneeOf(incident)}
-  />
-);
 
 export const IncidentScreen = ({ route }: ScreenProps<'Incident'>): ReactNode => {
   const { press, query, covered } = useAlarm(route.params);
@@ -46,9 +28,9 @@ export const IncidentScreen = ({ route }: ScreenProps<'Incident'>): ReactNode =>
   }
 
   const awaitsAPress = !route.params.id && !route.params.press;
-  const aboveThePad = (): ReactNode => {
+  const renderAlarmStatus = (): ReactNode => {
     if (awaitsAPress) return null;
-    if (incident?.state === 'pending') return <Pending incident={incident} />;
+    if (incident?.state === 'pending') return <PendingAlarm incident={incident} />;
     if (incident) {
       return (
         <Banner
@@ -61,7 +43,7 @@ export const IncidentScreen = ({ route }: ScreenProps<'Incident'>): ReactNode =>
         </Banner>
       );
     }
-    if (press) return <BeforeTheServer press={press} />;
+    if (press) return <PendingAlarm press={press} />;
     if (covered.incidentId) return <Loading query={query} />;
     return (
       <BigMessage
@@ -83,7 +65,7 @@ export const IncidentScreen = ({ route }: ScreenProps<'Incident'>): ReactNode =>
         )
       }
     >
-      {aboveThePad()}
+      {renderAlarmStatus()}
     </ScreenFrame>
   );
 };
